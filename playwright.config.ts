@@ -1,0 +1,49 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import type { PreviewOptions } from './tests/support/preview';
+
+const { CHROMIUM_PATH, PREVIEW_PORT }: NodeJS.Dict<string> = process.env;
+const port = Number(PREVIEW_PORT ?? 8082);
+
+/** Without a match, Playwright uses the browser from `npx playwright install chromium`. */
+const executablePath =
+  CHROMIUM_PATH ??
+  which.sync('chromium', { nothrow: true }) ??
+  which.sync('chromium-browser', { nothrow: true }) ??
+  undefined;
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+export default defineConfig<PreviewOptions>({
+  outputDir: 'build/test-results',
+  reporter: 'list',
+  workers: 1,
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots-390', testDir: 'tests/screenshots' },
+    { name: 'screenshots-320', testDir: 'tests/screenshots', use: { viewport: NARROW_VIEWPORT } },
+    {
+      name: 'screenshots-320-large-text',
+      testDir: 'tests/screenshots',
+      use: { viewport: NARROW_VIEWPORT, fontScale: 2 },
+    },
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${port} --localhost`,
+    url: `http://localhost:${port}/status`,
+    env: { CI: 'true', EXPO_UNSTABLE_HEADLESS: '1' },
+    timeout: 300_000,
+  },
+});
