@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { baseRecordSchema, idSchema } from '../records/baseRecord';
+import { instantSchema } from '../time/timeSchemas';
+
+export const appointmentSchema = baseRecordSchema.extend({
+  at: instantSchema,
+  clinicianType: z.string(),
+  location: z.string(),
+  questions: z.array(z.string()),
+  /** The timeline events to bring up. */
+  eventIds: z.array(idSchema),
+  outcome: z.string(),
+  status: z.enum(['planned', 'done', 'cancelled']),
+  /** Whether to remind her on the day before. */
+  reminderOn: z.boolean(),
+});
+
+export type Appointment = z.infer<typeof appointmentSchema>;

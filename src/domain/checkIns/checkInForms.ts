@@ -1,0 +1,45 @@
+import type { z } from 'zod';
+
+import { createTextSchema, NOTE_MAX_LENGTH } from '../forms/fieldSchemas';
+import type { LocalDate } from '../time/localDate';
+
+import { checkInSchema, EMPTY_ANSWERS } from './checkIn';
+import { describeCheckIn } from './checkInText';
+
+function createCommonFields(maximumDate: LocalDate) {
+  return {
+    date: checkInSchema.shape.date.refine(
+      date => date <= maximumDate,
+      'Choose today or an earlier day.'
+    ),
+    note: createTextSchema(NOTE_MAX_LENGTH),
+  };
+}
+
+/** After westward travel a saved check-in can be dated after `today`; it stays editable. */
+export function getMaximumCheckInDate(
+  today: LocalDate,
+  savedDate: LocalDate | undefined
+): LocalDate {
+  return savedDate !== undefined && savedDate > today ? savedDate : today;
+}
+
+export function createDailyCheckInFormSchema(maximumDate: LocalDate) {
+  return checkInSchema
+    .pick({
+      mood: true,
+      energy: true,
+      sleep: true,
+      symptoms: true,
+      flow: true,
+      painScore: true,
+      isActivityLimited: true,
+    })
+    .extend(createCommonFields(maximumDate))
+    .refine(values => describeCheckIn({ ...EMPTY_ANSWERS, ...values }).length > 0, {
+      path: ['date'],
+      error: 'Answer at least one question before saving.',
+    });
+}
+
+export type DailyCheckInValues = z.infer<ReturnType<typeof createDailyCheckInFormSchema>>;

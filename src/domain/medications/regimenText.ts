@@ -1,0 +1,88 @@
+import { formatCount, formatDecimal, joinParts } from '@/utils/text';
+
+import type { DateFormatter } from '../time/dateFormatter';
+
+import type { Regimen } from './medication';
+
+const COUNTABLE_UNITS: readonly (readonly [singular: string, plural: string])[] = [
+  ['tablet', 'tablets'],
+  ['pill', 'pills'],
+  ['capsule', 'capsules'],
+  ['patch', 'patches'],
+  ['pump', 'pumps'],
+  ['spray', 'sprays'],
+  ['puff', 'puffs'],
+  ['drop', 'drops'],
+  ['sachet', 'sachets'],
+  ['pessary', 'pessaries'],
+  ['ring', 'rings'],
+  ['injection', 'injections'],
+  ['application', 'applications'],
+  ['unit', 'units'],
+  ['dose', 'doses'],
+];
+
+/** "1 patch", "3 pumps", "200 mg". A unit that is not a known countable noun stays as typed. */
+export function formatAmount(amount: number, unit: string): string {
+  const [singular, plural] = COUNTABLE_UNITS.find(forms => forms.includes(unit.toLowerCase())) ?? [
+    unit,
+    unit,
+  ];
+  return joinParts([formatDecimal(amount), amount > 0 && amount <= 1 ? singular : plural], ' ');
+}
+
+/** "1 patch (50 µg/24 h)". `amount` defaults to the regimen's base amount. */
+export function formatDose(regimen: Regimen, amount = regimen.doseAmount): string {
+  return joinParts(
+    [formatAmount(amount, regimen.doseUnit), regimen.strength && `(${regimen.strength})`],
+    ' '
+  );
+}
+
+function formatList(items: readonly string[]): string {
+  return joinParts([items.slice(0, -1).join(', '), items[items.length - 1]], ' and ');
+}
+
+function describeDays(regimen: Regimen, formatter: DateFormatter): string {
+  switch (regimen.scheduleType) {
+    case 'prn':
+      return 'as needed';
+    case 'daily':
+      return 'every day';
+    case 'weekly': {
+      const weekdays = formatter.orderedWeekdays.filter(day => regimen.weekdays.includes(day));
+      return `every ${formatList(weekdays.map(formatter.formatWeekday))}`;
+    }
+    case 'interval':
+      return regimen.intervalDays === 1
+        ? 'every day'
+        : `every ${formatCount(regimen.intervalDays ?? 1, 'day')}`;
+    case 'cyclic':
+      return `${formatCount(regimen.activeDays ?? 0, 'day')} on and ${regimen.pauseDays ?? 0} off`;
+  }
+}
+
+/** "every Monday and Thursday at 08:00", "21 days on and 7 off at 21:00", "as needed". */
+export function describeSchedule(regimen: Regimen, formatter: DateFormatter): string {
+  const days = describeDays(regimen, formatter);
+  if (regimen.scheduleType === 'prn') return days;
+  return joinParts([days, formatList(regimen.times.map(formatter.formatTime))], ' at ');
+}
+
+/** "3 pumps, every day at 08:00", followed by any amounts that differ by weekday or time. */
+export function describeRegimen(regimen: Regimen, formatter: DateFormatter): string {
+  const overrides = regimen.amountOverrides.map(({ weekday, time, amount }) =>
+    joinParts(
+      [
+        formatAmount(amount, regimen.doseUnit),
+        weekday !== null && `on ${formatter.formatWeekday(weekday)}`,
+        time !== null && `at ${formatter.formatTime(time)}`,
+      ],
+      ' '
+    )
+  );
+  return joinParts(
+    [`${formatDose(regimen)}, ${describeSchedule(regimen, formatter)}`, ...overrides],
+    '; '
+  );
+}
