@@ -1,0 +1,3 @@
+export interface EntitlementService {
+  getOffers: () => Promise<unknown[]>;
+}

@@ -1,0 +1,33 @@
+export interface ChunkReader {
+  /** Resolves to the next bytes of the file, and to an empty array at its end. */
+  readChunk: () => Promise<Uint8Array>;
+  close: () => void;
+}
+
+export const READ_CHUNK_BYTES = 256 * 1024;
+
+/** The app's temporary copy of a file that she picked. */
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+  openReader: () => ChunkReader;
+  /** Deletes the temporary copy. The original is untouched. */
+  deleteCopy: () => void;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** Written in order; strings are encoded as UTF-8. */
+  parts: readonly (string | Uint8Array<ArrayBuffer>)[];
+}
+
+export interface FileService {
+  /** Resolves to null when she cancels. Rejects while another picker is open. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Resolves when the share sheet closes, whether or not she kept the file. */
+  shareFile: (file: OutgoingFile) => Promise<void>;
+  /** Deletes cached exports, PDFs and picked copies; only those before `modifiedBefore` if given. */
+  removeTemporaryFiles: (modifiedBefore?: Date) => void;
+}

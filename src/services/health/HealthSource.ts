@@ -1,0 +1,3 @@
+export interface HealthSource {
+  isAvailable: () => Promise<boolean>;
+}

@@ -1,0 +1,3 @@
+export interface PdfPrinter {
+  sharePdf: () => Promise<void>;
+}

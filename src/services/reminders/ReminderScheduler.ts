@@ -1,0 +1,5 @@
+export interface ReminderScheduler {
+  requestPermission: () => Promise<void>;
+  /** Cancels every pending and displayed notification. */
+  cancelAllNotifications: () => Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export const registerHealthListeners: (startListening: StartListening) => void = () => undefined;

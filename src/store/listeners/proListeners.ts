@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export const registerProListeners: (startListening: StartListening) => void = () => undefined;

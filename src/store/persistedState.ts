@@ -1,0 +1,29 @@
+import type { RecordCollections } from '@/domain/records/records';
+import type { Settings } from '@/domain/settings/settings';
+
+import type { BackupStatusState } from './slices/backupStatusSlice';
+import type { DeviceState } from './slices/deviceSlice';
+import type { EntitlementState } from './slices/entitlementSlice';
+import type { RemindersState } from './slices/remindersSlice';
+
+/** The slices that are written to storage. Only the records and `settings` enter a backup. */
+export interface PersistedState extends RecordCollections {
+  settings: Settings;
+  device: DeviceState;
+  reminders: RemindersState;
+  entitlement: EntitlementState;
+  backupStatus: BackupStatusState;
+}
+
+export const MONTHLY_SLICE_NAMES = ['checkIns', 'doseLogs', 'events', 'samples'] as const;
+
+export const SINGLE_PARTITION_SLICE_NAMES = [
+  'medications',
+  'appointments',
+  'experiments',
+  'settings',
+  'device',
+  'reminders',
+  'entitlement',
+  'backupStatus',
+] as const;

@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { findDailyCheckIn } from '@/domain/checkIns/checkInChanges';
+import { listSymptomSuggestions } from '@/domain/checkIns/symptomSuggestions';
+import { checkInsAdapter } from '@/domain/records/records';
+import { getTrailingRange, type LocalDate } from '@/domain/time/localDate';
+
+import type { RootState } from '../rootReducer';
+
+import { selectLifeStageNameOnDate } from './lifeStageSelectors';
+import { selectCheckIns } from './recordSelectors';
+import { selectToday } from './sessionSelectors';
+
+const RECENT_SYMPTOM_DAYS = 180;
+
+export const selectDailyCheckIn = (state: RootState, date: LocalDate) =>
+  findDailyCheckIn(state.checkIns, date);
+
+export const selectSymptomSuggestions = createSelector(
+  [selectCheckIns, selectToday, selectLifeStageNameOnDate],
+  (checkIns, today, lifeStageName) =>
+    listSymptomSuggestions(
+      checkInsAdapter.listInRange(checkIns, getTrailingRange(today, RECENT_SYMPTOM_DAYS)),
+      lifeStageName
+    )
+);
