@@ -1,0 +1,5 @@
+import { createDeviceServices } from '@/services/createDeviceServices';
+
+import { registerApp } from './registerApp';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,28 @@
+import type React from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { TEXT_COLORS, TEXT_STYLES, type TextTone, type TextVariant } from '@/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `secondary` for the caption variant and to `primary` otherwise. */
+  tone?: TextTone;
+  align?: 'center' | 'right';
+}
+
+export const AppText: React.FC<AppTextProps> = ({
+  variant = 'body',
+  tone = variant === 'caption' ? 'secondary' : 'primary',
+  align,
+  style,
+  ...textProps
+}) => (
+  <Text
+    style={[
+      TEXT_STYLES[variant],
+      { color: TEXT_COLORS[tone], textAlign: align, flexShrink: 1 },
+      style,
+    ]}
+    {...textProps}
+  />
+);

@@ -1,0 +1,72 @@
+import type React from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { COLORS, GUTTER, SPACING } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface BottomSheetProps extends React.PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** Open while it is mounted. */
+export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, children }) => {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: COLORS.scrim },
+  dismissArea: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: SPACING.xl,
+    borderTopRightRadius: SPACING.xl,
+    backgroundColor: COLORS.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.lg,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: GUTTER },
+});

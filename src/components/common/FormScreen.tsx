@@ -1,0 +1,82 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { SPACING } from '@/theme';
+
+import { Button } from './Button';
+import { ErrorViewsContext } from './FieldError';
+import { FormExitGuard } from './FormExitGuard';
+import { Screen, type ScreenProps } from './Screen';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
+  ScreenProps,
+  'title' | 'subtitle' | 'actions' | 'children'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  saveLabel?: string;
+  /** The form closes when this resolves. A failed write keeps her entry under a banner. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  /** Navigates away after a save; defaults to going back. */
+  onSaved?: () => void;
+}
+
+/** Leaves room above an error for its field and label. */
+const ERROR_SCROLL_MARGIN = 160;
+
+function measureTop(view: View, container: View): Promise<number> {
+  return new Promise(resolve => view.measureLayout(container, (_left, top) => resolve(top)));
+}
+
+/** A screen with a pinned Save button, a discard prompt and scrolling to the first error. */
+export const FormScreen = <Values extends FieldValues, Output>({
+  form,
+  saveLabel = 'Save',
+  onSubmit,
+  onSaved,
+  children,
+  ...headerProps
+}: FormScreenProps<Values, Output>) => {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const [errorViews] = useState(() => new Set<View>());
+  const [isSaved, setIsSaved] = useState(false);
+
+  const [handleSave, isSaving] = useAsyncAction(() =>
+    form.handleSubmit(async values => {
+      await onSubmit(values);
+      setIsSaved(true);
+    })()
+  );
+
+  useEffect(() => {
+    const content = contentRef.current;
+    if (isSaving || !content || errorViews.size === 0) return;
+    void Promise.all([...errorViews].map(view => measureTop(view, content))).then(tops => {
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, Math.min(...tops) - ERROR_SCROLL_MARGIN),
+        animated: false,
+      });
+    });
+  }, [errorViews, isSaving]);
+
+  return (
+    <Screen
+      {...headerProps}
+      scrollViewRef={scrollViewRef}
+      footer={<Button label={saveLabel} isBusy={isSaving || isSaved} onPress={handleSave} />}
+    >
+      <FormExitGuard control={form.control} isSaved={isSaved} onSaved={onSaved} />
+      <ErrorViewsContext value={errorViews}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </ErrorViewsContext>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

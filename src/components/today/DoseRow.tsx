@@ -1,0 +1,91 @@
+import type React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow, RowContent, type IconName } from '@/components/common';
+import { SnoozeButton } from '@/components/reminders/SnoozeButton';
+import { isDoseAnswered, type DoseStatus } from '@/domain/doses/doseLog';
+import { describeScheduledDose } from '@/domain/doses/doseText';
+import type { ScheduledDose } from '@/domain/doses/schedule';
+import { getNearestRegimen } from '@/domain/medications/regimens';
+import type { LocalTime } from '@/domain/time/localDate';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useRecordDose } from '@/hooks/useRecordDose';
+import { selectMedicationById } from '@/store/selectors/recordSelectors';
+import { selectLogOfDose } from '@/store/selectors/todaySelectors';
+import { undoDose } from '@/store/thunks/doseThunks';
+import { COLORS, SPACING } from '@/theme';
+
+interface DoseRowProps {
+  dose: ScheduledDose;
+}
+
+const STATUS_ICONS: Record<DoseStatus, IconName> = {
+  taken: 'checkmark-circle',
+  skipped: 'remove-circle-outline',
+  missed: 'ellipse-outline',
+};
+
+function getTimeOfDayIcon(time: LocalTime): IconName {
+  return time >= '05:00' && time < '18:00' ? 'sunny-outline' : 'moon-outline';
+}
+
+export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
+  const dispatch = useAppDispatch();
+  const formatter = useDateFormatter();
+  const recordDose = useRecordDose();
+  const medication = useAppSelector(state => selectMedicationById(state, dose.medicationId));
+  const log = useAppSelector(state => selectLogOfDose(state, dose));
+
+  if (!medication) return null;
+  const slot = { medicationIds: [medication.id], date: dose.date, time: dose.time };
+  const doseLabel = `${medication.name} at ${formatter.formatTime(dose.time)}`;
+  const isAnswered = isDoseAnswered(log);
+
+  return (
+    <View style={styles.row}>
+      <RowContent
+        icon={log ? STATUS_ICONS[log.status] : getTimeOfDayIcon(dose.time)}
+        iconColor={log?.status === 'taken' ? COLORS.accent : COLORS.lavender}
+        title={medication.name}
+        subtitle={describeScheduledDose(
+          dose,
+          getNearestRegimen(medication, dose.date),
+          log,
+          formatter
+        )}
+        trailing={
+          log &&
+          isAnswered && (
+            <Button
+              variant="text"
+              label="Undo"
+              accessibilityLabel={`Undo: ${doseLabel}`}
+              onPress={() => void dispatch(undoDose(log))}
+            />
+          )
+        }
+      />
+      {!isAnswered && (
+        <ButtonRow>
+          <Button
+            label="Taken"
+            accessibilityLabel={`Taken: ${doseLabel}`}
+            onPress={() => recordDose(slot, 'taken')}
+          />
+          <Button
+            variant="secondary"
+            label="Skipped"
+            accessibilityLabel={`Skipped: ${doseLabel}`}
+            onPress={() => recordDose(slot, 'skipped')}
+          />
+          <SnoozeButton dose={dose} doseLabel={doseLabel} />
+        </ButtonRow>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.md },
+});

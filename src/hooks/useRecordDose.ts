@@ -1,0 +1,15 @@
+import type { DoseAnswer } from '@/domain/doses/doseRecording';
+import { recordDose, type DoseSlot } from '@/store/thunks/doseThunks';
+
+import { useAppDispatch } from './storeHooks';
+import { useServices } from './useServices';
+
+/** Returns a function that records her answer with haptic feedback. */
+export function useRecordDose(): (slot: DoseSlot, status: DoseAnswer) => void {
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  return (slot, status) => {
+    haptics.playFeedback(status === 'taken' ? 'success' : 'selection');
+    void dispatch(recordDose(slot, status));
+  };
+}

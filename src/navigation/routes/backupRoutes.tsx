@@ -1,0 +1,6 @@
+export interface BackupParamList {
+  Backup: undefined;
+  DeleteAllData: undefined;
+}
+
+export const backupRoutes = null;

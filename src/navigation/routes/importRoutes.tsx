@@ -1,0 +1,6 @@
+export interface ImportParamList {
+  HealthImport: undefined;
+  FileImport: undefined;
+}
+
+export const importRoutes = null;

@@ -1,0 +1,5 @@
+export interface ReminderParamList {
+  ReminderSettings: undefined;
+}
+
+export const reminderRoutes = null;

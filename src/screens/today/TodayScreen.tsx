@@ -1,0 +1,42 @@
+import type React from 'react';
+
+import { TodayAppointments } from '@/components/appointments/TodayAppointments';
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
+import { Button, Screen } from '@/components/common';
+import { ExperimentPrompts } from '@/components/experiments/ExperimentPrompts';
+import { LowSupplyNotices } from '@/components/medications/LowSupplyNotices';
+import { ReminderNotices } from '@/components/reminders/ReminderNotices';
+import { AsNeededDoses } from '@/components/today/AsNeededDoses';
+import { CheckInCard } from '@/components/today/CheckInCard';
+import { DueDoses } from '@/components/today/DueDoses';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { selectToday } from '@/store/selectors/sessionSelectors';
+
+const TodayScreen: React.FC = () => {
+  const navigation = useAppNavigation();
+  const { formatLongDay } = useDateFormatter();
+  const today = useAppSelector(selectToday);
+
+  return (
+    <Screen variant="root" title="Today" subtitle={formatLongDay(today)}>
+      <ReminderNotices />
+      <CheckInCard />
+      <ExperimentPrompts />
+      <DueDoses />
+      <AsNeededDoses />
+      <LowSupplyNotices />
+      <TodayAppointments />
+      <Button
+        variant="secondary"
+        icon="add"
+        label="Product check-in"
+        onPress={() => navigation.navigate('ProductCheckIn')}
+      />
+      <BackupPrompt />
+    </Screen>
+  );
+};
+
+export default TodayScreen;

@@ -1,0 +1,35 @@
+import type { TextStyle } from 'react-native';
+
+/** One family per weight: Android ignores `fontWeight` on a font loaded at runtime. */
+export const FONT_FAMILIES = {
+  title: 'Raleway-Bold',
+  regular: 'DMSans-Regular',
+  medium: 'DMSans-Medium',
+  bold: 'DMSans-Bold',
+} as const;
+
+export const TEXT_STYLES = {
+  largeTitle: {
+    fontFamily: FONT_FAMILIES.title,
+    fontSize: 28,
+    lineHeight: 34,
+    fontVariant: ['lining-nums'],
+  },
+  title: {
+    fontFamily: FONT_FAMILIES.title,
+    fontSize: 20,
+    lineHeight: 26,
+    fontVariant: ['lining-nums'],
+  },
+  metric: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
+  strong: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+  strongLabel: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
