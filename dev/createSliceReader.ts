@@ -1,0 +1,15 @@
+import { READ_CHUNK_BYTES, type ChunkReader } from '@/services/files/FileService';
+
+/** Reads consecutive chunks from a source with random access. */
+export function createSliceReader(
+  readSlice: (startOffset: number, endOffset: number) => Promise<Uint8Array>
+): ChunkReader {
+  let endOffset = 0;
+  return {
+    readChunk() {
+      endOffset += READ_CHUNK_BYTES;
+      return readSlice(endOffset - READ_CHUNK_BYTES, endOffset);
+    },
+    close: () => undefined,
+  };
+}

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '@/services/pdf/PdfPrinter';
+
+export const previewPdfPrinter: PdfPrinter = { sharePdf: () => Promise.resolve() };

@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import './setUpFastCheck';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default
+);
+
+// The preset reports version 1000.0.0, which makes the stack navigator use a deprecated API.
+Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  // Reduced motion turns off screen transitions, which would otherwise run on real timers.
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
+});
