@@ -1,9 +1,11 @@
+import { env } from 'node:process';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import type { PreviewOptions } from './tests/support/preview';
 
-const { CHROMIUM_PATH, PREVIEW_PORT }: NodeJS.Dict<string> = process.env;
+const { CHROMIUM_PATH, PREVIEW_PORT }: NodeJS.Dict<string> = env;
 const port = Number(PREVIEW_PORT ?? 8082);
 
 /** Without a match, Playwright uses the browser from `npx playwright install chromium`. */
