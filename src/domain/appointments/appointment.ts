@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { baseRecordSchema, idSchema } from '../records/baseRecord';
+import { toLocalDate, type LocalDate } from '../time/localDate';
 import { instantSchema } from '../time/timeSchemas';
 
 export const appointmentSchema = baseRecordSchema.extend({
@@ -17,3 +18,8 @@ export const appointmentSchema = baseRecordSchema.extend({
 });
 
 export type Appointment = z.infer<typeof appointmentSchema>;
+
+/** Returns the calendar day of `at` in the device's time zone. */
+export function getAppointmentDate({ at }: Pick<Appointment, 'at'>): LocalDate {
+  return toLocalDate(new Date(at));
+}

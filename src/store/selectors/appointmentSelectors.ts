@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  findAppointmentAwaitingOutcome,
+  findNextAppointment,
+  partitionAppointments,
+} from '@/domain/appointments/appointmentLists';
+
+import type { RootState } from '../rootReducer';
+
+import { selectAppointments } from './recordSelectors';
+import { selectNow } from './sessionSelectors';
+
+export const selectAppointmentById = (state: RootState, appointmentId: string | undefined) =>
+  state.appointments.find(({ id }) => id === appointmentId);
+
+export const selectAppointmentLists = createSelector(
+  [selectAppointments, selectNow],
+  partitionAppointments
+);
+
+export const selectNextAppointment = (state: RootState) =>
+  findNextAppointment(selectAppointmentLists(state));
+
+export const selectAppointmentAwaitingOutcome = (state: RootState) =>
+  findAppointmentAwaitingOutcome(selectAppointmentLists(state));
