@@ -1,10 +1,10 @@
 import { compareStrings } from '@/utils/collections';
 
+import { getPeriodDayIndex, listDoseTimes } from '../medications/dosing';
 import type { Medication, Regimen } from '../medications/medication';
 import { getRegimenOnDate } from '../medications/regimens';
 import {
   combineDateAndTime,
-  countDaysBetween,
   getWeekday,
   listDates,
   type Instant,
@@ -20,26 +20,19 @@ export interface ScheduledDose {
   scheduledAt: Instant;
 }
 
-/** Returns the zero-based index of `date` in a period of `periodDays` that starts on `anchorDate`. */
-function getPeriodDayIndex(anchorDate: LocalDate, periodDays: number, date: LocalDate): number {
-  const remainder = countDaysBetween(anchorDate, date) % periodDays;
-  return (remainder + periodDays) % periodDays;
-}
-
 /** Returns the one-based day of `date` within a cyclic regimen, counting pause days too. */
 export function getCycleDay(regimen: Regimen, date: LocalDate): number {
-  const cycleLength = (regimen.activeDays ?? 1) + (regimen.pauseDays ?? 0);
-  return getPeriodDayIndex(regimen.anchorDate, cycleLength, date) + 1;
+  return getPeriodDayIndex(regimen, date) + 1;
 }
 
-function isDoseDay(regimen: Regimen, date: LocalDate): boolean {
+export function isDoseDay(regimen: Regimen, date: LocalDate): boolean {
   switch (regimen.scheduleType) {
     case 'daily':
       return true;
     case 'weekly':
       return regimen.weekdays.includes(getWeekday(date));
     case 'interval':
-      return getPeriodDayIndex(regimen.anchorDate, regimen.intervalDays ?? 1, date) === 0;
+      return getPeriodDayIndex(regimen, date) === 0;
     case 'cyclic':
       return getCycleDay(regimen, date) <= (regimen.activeDays ?? 1);
     case 'prn':
@@ -48,7 +41,7 @@ function isDoseDay(regimen: Regimen, date: LocalDate): boolean {
 }
 
 /** An override for both weekday and time beats one for the weekday, which beats one for the time. */
-function getDoseAmount(regimen: Regimen, date: LocalDate, time: LocalTime): number {
+export function getDoseAmount(regimen: Regimen, date: LocalDate, time: LocalTime): number {
   if (regimen.amountOverrides.length === 0) return regimen.doseAmount;
   const findAmount = (overrideWeekday: number | null, overrideTime: LocalTime | null) =>
     regimen.amountOverrides.find(
@@ -63,10 +56,11 @@ function getDoseAmount(regimen: Regimen, date: LocalDate, time: LocalTime): numb
   );
 }
 
-function listDosesOnDate(medication: Medication, date: LocalDate): ScheduledDose[] {
+/** Lists the doses that the regimen in force on `date` schedules, even for a stopped medication. */
+export function listDosesOnDate(medication: Medication, date: LocalDate): ScheduledDose[] {
   const regimen = getRegimenOnDate(medication, date);
   if (!regimen || !isDoseDay(regimen, date)) return [];
-  return [...new Set(regimen.times)].sort().map(time => ({
+  return listDoseTimes(regimen).map(time => ({
     medicationId: medication.id,
     date,
     time,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { baseRecordSchema } from '../records/baseRecord';
+import type { ChangeContext } from '../records/recordChanges';
 import { instantSchema, localDateSchema, localTimeSchema } from '../time/timeSchemas';
 
 /** 0 is Sunday. */
@@ -51,3 +52,23 @@ export const medicationSchema = baseRecordSchema.extend({
 export type AmountOverride = z.infer<typeof amountOverrideSchema>;
 export type Regimen = z.infer<typeof regimenSchema>;
 export type Medication = z.infer<typeof medicationSchema>;
+
+/** Tracking starts at `now`, so a medication entered as history has no missed doses. */
+export function createMedication(
+  fields: Pick<Medication, 'name' | 'regimens'> & Partial<Medication>,
+  { now, createId }: ChangeContext
+): Medication {
+  return {
+    id: createId(),
+    updatedAt: now.toISOString(),
+    trackingStartedAt: now.toISOString(),
+    form: '',
+    reason: '',
+    knownSideEffects: [],
+    remindersOn: false,
+    status: 'active',
+    stopReason: '',
+    supplyCount: null,
+    ...fields,
+  };
+}

@@ -69,9 +69,8 @@ export function describeSchedule(regimen: Regimen, formatter: DateFormatter): st
   return joinParts([days, formatList(regimen.times.map(formatter.formatTime))], ' at ');
 }
 
-/** "3 pumps, every day at 08:00", followed by any amounts that differ by weekday or time. */
-export function describeRegimen(regimen: Regimen, formatter: DateFormatter): string {
-  const overrides = regimen.amountOverrides.map(({ weekday, time, amount }) =>
+function describeOverrides(regimen: Regimen, formatter: DateFormatter): string[] {
+  return regimen.amountOverrides.map(({ weekday, time, amount }) =>
     joinParts(
       [
         formatAmount(amount, regimen.doseUnit),
@@ -81,8 +80,16 @@ export function describeRegimen(regimen: Regimen, formatter: DateFormatter): str
       ' '
     )
   );
-  return joinParts(
-    [`${formatDose(regimen)}, ${describeSchedule(regimen, formatter)}`, ...overrides],
-    '; '
-  );
+}
+
+/** "100 µg", or "100 µg (125 µg on Sunday)" when amounts differ by weekday or time. */
+export function describeAmounts(regimen: Regimen, formatter: DateFormatter): string {
+  const overrides = describeOverrides(regimen, formatter).join(', ');
+  return joinParts([formatDose(regimen), overrides && `(${overrides})`], ' ');
+}
+
+/** "3 pumps, every day at 08:00", followed by any amounts that differ by weekday or time. */
+export function describeRegimen(regimen: Regimen, formatter: DateFormatter): string {
+  const summary = `${formatDose(regimen)}, ${describeSchedule(regimen, formatter)}`;
+  return joinParts([summary, ...describeOverrides(regimen, formatter)], '; ');
 }

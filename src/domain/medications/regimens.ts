@@ -1,13 +1,16 @@
-import type { LocalDate } from '../time/localDate';
+import { addLocalDays, type LocalDate } from '../time/localDate';
 
 import type { Medication, Regimen } from './medication';
 
-function hasEndedBefore(regimen: Regimen, date: LocalDate): boolean {
+export function hasEndedBefore(regimen: Regimen, date: LocalDate): boolean {
   return regimen.endDate !== null && regimen.endDate < date;
 }
 
 /** Returns the regimen in force on `date`, or null before the start, in a gap or after the end. */
-export function getRegimenOnDate(medication: Medication, date: LocalDate): Regimen | null {
+export function getRegimenOnDate(
+  medication: Pick<Medication, 'regimens'>,
+  date: LocalDate
+): Regimen | null {
   return (
     medication.regimens.find(
       regimen => regimen.startDate <= date && !hasEndedBefore(regimen, date)
@@ -30,4 +33,9 @@ export function isMedicationActive(medication: Medication, today: LocalDate): bo
     medication.status === 'active' &&
     medication.regimens.some(regimen => !hasEndedBefore(regimen, today))
   );
+}
+
+/** Whether `later` starts on the day after `earlier` ends. False when either is undefined. */
+export function areAdjacent(earlier: Regimen | undefined, later: Regimen | undefined): boolean {
+  return later !== undefined && earlier?.endDate === addLocalDays(later.startDate, -1);
 }

@@ -1,0 +1,76 @@
+import { countDaysBetween, type LocalDate, type LocalTime } from '../time/localDate';
+
+import type { Regimen } from './medication';
+
+/** The part of a regimen that says how much and when, without the dates it is in force. */
+export type Dosing = Omit<Regimen, 'startDate' | 'endDate'>;
+
+/** One tablet every day at 08:00 from `startDate`. */
+export function createDefaultRegimen(startDate: LocalDate): Regimen {
+  return {
+    doseAmount: 1,
+    doseUnit: 'tablet',
+    strength: '',
+    scheduleType: 'daily',
+    times: ['08:00'],
+    weekdays: [],
+    intervalDays: null,
+    activeDays: null,
+    pauseDays: null,
+    anchorDate: startDate,
+    amountOverrides: [],
+    startDate,
+    endDate: null,
+  };
+}
+
+export function listDoseTimes(dosing: Dosing): LocalTime[] {
+  return dosing.scheduleType === 'prn' ? [] : [...new Set(dosing.times)].sort();
+}
+
+/** Returns the length in days of a cycle or interval; 1 for schedules that have no anchor. */
+export function getPeriodDays(dosing: Dosing): number {
+  if (dosing.scheduleType === 'cyclic') return (dosing.activeDays ?? 1) + (dosing.pauseDays ?? 0);
+  return dosing.scheduleType === 'interval' ? (dosing.intervalDays ?? 1) : 1;
+}
+
+/** Returns the zero-based index of `date` in the period that repeats from `anchorDate`. */
+export function getPeriodDayIndex(dosing: Dosing, date: LocalDate): number {
+  const periodDays = getPeriodDays(dosing);
+  const remainder = countDaysBetween(dosing.anchorDate, date) % periodDays;
+  return (remainder + periodDays) % periodDays;
+}
+
+function getAmountsKey({ doseAmount, doseUnit, strength, amountOverrides }: Dosing): string {
+  const overrideKeys = amountOverrides.map(({ weekday, time, amount }) =>
+    JSON.stringify([weekday, time, amount])
+  );
+  return JSON.stringify([doseAmount, doseUnit.trim(), strength.trim(), overrideKeys.sort()]);
+}
+
+/** Omits the fields that `scheduleType` does not use; a restored backup may still fill them. */
+function getScheduleKey(dosing: Dosing): string {
+  return JSON.stringify([
+    dosing.scheduleType,
+    listDoseTimes(dosing),
+    getPeriodDays(dosing),
+    dosing.scheduleType === 'weekly' ? [...dosing.weekdays].sort() : null,
+    dosing.scheduleType === 'cyclic' ? dosing.activeDays : null,
+  ]);
+}
+
+export function haveSameAmounts(left: Dosing, right: Dosing): boolean {
+  return getAmountsKey(left) === getAmountsKey(right);
+}
+
+/** Anchor dates that lie a whole number of periods apart give the same schedule. */
+export function haveSameSchedule(left: Dosing, right: Dosing): boolean {
+  return (
+    getScheduleKey(left) === getScheduleKey(right) &&
+    getPeriodDayIndex(left, right.anchorDate) === 0
+  );
+}
+
+export function haveSameDosing(left: Dosing, right: Dosing): boolean {
+  return haveSameAmounts(left, right) && haveSameSchedule(left, right);
+}

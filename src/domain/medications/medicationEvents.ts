@@ -1,0 +1,114 @@
+import { createMonthlyQuery } from '../records/monthlyQuery';
+import {
+  toInsert,
+  toUpdate,
+  type ChangeContext,
+  type RecordChanges,
+} from '../records/recordChanges';
+import type { RecordCollections } from '../records/records';
+import type { DateFormatter } from '../time/dateFormatter';
+import { planEventDeletion } from '../timeline/eventDeletion';
+import {
+  createTimelineEvent,
+  getEventInstant,
+  type TimelineEvent,
+} from '../timeline/timelineEvent';
+
+import type { Medication } from './medication';
+import { listRegimenChanges, type RegimenChange } from './regimenChanges';
+
+/** Event bodies contain times and weekdays, so medication rules also need the formatter. */
+export interface MedicationContext extends ChangeContext {
+  formatter: DateFormatter;
+}
+
+const listAllMedicationEvents = createMonthlyQuery((events: readonly TimelineEvent[]) =>
+  events.filter(event => event.kind === 'medication_change')
+);
+
+export function listMedicationEvents(
+  events: RecordCollections['events'],
+  medicationId: string
+): TimelineEvent[] {
+  return listAllMedicationEvents(events).filter(event => event.refId === medicationId);
+}
+
+export function createMedicationEvent(
+  { id, name }: Medication,
+  { date, description }: Pick<RegimenChange, 'date' | 'description'>,
+  context: ChangeContext
+): TimelineEvent {
+  return createTimelineEvent(
+    { kind: 'medication_change', localDate: date, title: name, body: description, refId: id },
+    context
+  );
+}
+
+/** One date holds at most one stop and one start, change or resume. */
+function isEventOfChange(event: TimelineEvent, { date, kind }: RegimenChange): boolean {
+  return event.localDate === date && event.body.startsWith('Stopped') === (kind === 'stopped');
+}
+
+/** Maps each old change to the new one of its kind on the same date, else to one that moved. */
+function matchChanges(
+  oldChanges: readonly RegimenChange[],
+  newChanges: readonly RegimenChange[]
+): Map<RegimenChange, RegimenChange> {
+  const matches = new Map<RegimenChange, RegimenChange>();
+  const unmatchedChanges = new Set(newChanges);
+  for (const requiresSameDate of [true, false]) {
+    for (const oldChange of oldChanges.filter(change => !matches.has(change))) {
+      const match = [...unmatchedChanges].find(
+        ({ kind, date }) =>
+          kind === oldChange.kind && (!requiresSameDate || date === oldChange.date)
+      );
+      if (!match) continue;
+      matches.set(oldChange, match);
+      unmatchedChanges.delete(match);
+    }
+  }
+  return matches;
+}
+
+/**
+ * Keeps the timeline consistent with a medication that changes from `before` (null for a new
+ * one) to `after`. A corrected event keeps its id, and so its flag and its appointments.
+ */
+export function planMedicationEvents(
+  records: RecordCollections,
+  before: Medication | null,
+  after: Medication,
+  context: MedicationContext
+): RecordChanges {
+  const { formatter, now } = context;
+  const oldChanges = before ? listRegimenChanges(before, formatter) : [];
+  const newChanges = listRegimenChanges(after, formatter);
+  const matches = matchChanges(oldChanges, newChanges);
+  const matchedChanges = new Set(matches.values());
+  const eventChanges = newChanges
+    .filter(change => !matchedChanges.has(change))
+    .map(change => toInsert(createMedicationEvent(after, change, context)));
+
+  const obsoleteEvents: TimelineEvent[] = [];
+  for (const event of before ? listMedicationEvents(records.events, before.id) : []) {
+    const oldChange = oldChanges.find(change => isEventOfChange(event, change));
+    const newChange = oldChange && matches.get(oldChange);
+    if (oldChange && !newChange) {
+      obsoleteEvents.push(event);
+      continue;
+    }
+    // After a resume, the event is the only record of the reason for the earlier stop.
+    const isEarlierStop =
+      newChange?.kind === 'stopped' && newChange !== newChanges[newChanges.length - 1];
+    const isReworded = newChange && newChange.description !== oldChange.description;
+    const body = isReworded && !isEarlierStop ? newChange.description : event.body;
+    const localDate = newChange?.date ?? event.localDate;
+    const date = localDate === event.localDate ? event.date : getEventInstant(localDate, now);
+    if (after.name !== event.title || body !== event.body || localDate !== event.localDate) {
+      eventChanges.push(toUpdate(event, { title: after.name, body, localDate, date }, now));
+    }
+  }
+
+  const deletion = planEventDeletion(obsoleteEvents, records.appointments, now);
+  return { ...deletion, events: [...deletion.events, ...eventChanges] };
+}

@@ -1,0 +1,29 @@
+import { toInsert, type ChangeContext, type RecordChanges } from '../records/recordChanges';
+import { toLocalDate } from '../time/localDate';
+
+import { createDefaultRegimen } from './dosing';
+import { createMedication, type Medication, type Regimen } from './medication';
+import { createMedicationEvent } from './medicationEvents';
+import { formatDose } from './regimenText';
+
+/** Adds an as-needed product known only by `name`, starting today with reminders off. */
+export function planProductCreation(
+  name: string,
+  context: ChangeContext
+): { medication: Medication; changes: RecordChanges } {
+  const regimen: Regimen = {
+    ...createDefaultRegimen(toLocalDate(context.now)),
+    doseUnit: 'dose',
+    scheduleType: 'prn',
+    times: [],
+  };
+  const medication = createMedication({ name, regimens: [regimen] }, context);
+  const start = { date: regimen.startDate, description: `Started at ${formatDose(regimen)}` };
+  return {
+    medication,
+    changes: {
+      medications: [toInsert(medication)],
+      events: [toInsert(createMedicationEvent(medication, start, context))],
+    },
+  };
+}
