@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/services/createDeviceServices';
@@ -15,7 +16,7 @@ import { applyQueryString } from './preview/queryString';
 
 const isPreview = Platform.OS === 'web';
 const platformServices = isPreview ? createPreviewServices() : createDeviceServices();
-const entitlement = createFakeEntitlementService(platformServices.clock);
+const entitlement = createFakeEntitlementService(platformServices.clock, AsyncStorage);
 const health = createFakeHealthSource(platformServices.clock);
 
 const { loadStore } = registerApp({ ...platformServices, entitlement, health });

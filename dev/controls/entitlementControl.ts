@@ -1,7 +1,13 @@
-import type { createFakeEntitlementService } from '../entitlement.fake';
+import { z } from 'zod';
+
+import { ENTITLEMENT_MODES, type FakeEntitlementService } from '../entitlement.fake';
 
 import type { DevControl } from './DevControl';
 
-export const createEntitlementControl: (
-  fake: ReturnType<typeof createFakeEntitlementService>
-) => DevControl = () => ({ name: 'entitlement', values: [], applyValue: () => undefined });
+export function createEntitlementControl(fake: FakeEntitlementService): DevControl {
+  return {
+    name: 'entitlement',
+    values: ENTITLEMENT_MODES,
+    applyValue: value => fake.setMode(z.enum(ENTITLEMENT_MODES).parse(value)),
+  };
+}

@@ -1,3 +1,10 @@
+import { appOpened } from '../actions';
+import { refreshEntitlement } from '../thunks/entitlementThunks';
 import type { StartListening } from '../types';
 
-export const registerProListeners: (startListening: StartListening) => void = () => undefined;
+export function registerProListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appOpened,
+    effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
+  });
+}

@@ -1,0 +1,83 @@
+import { getMonthRecords } from '../records/monthlyCollection';
+import {
+  toInsert,
+  toUpdate,
+  type ChangeContext,
+  type RecordChange,
+  type RecordChanges,
+} from '../records/recordChanges';
+import type { RecordCollections } from '../records/records';
+import { getMonthKey, type LocalDate } from '../time/localDate';
+import { createTimelineEvent, type TimelineEvent } from '../timeline/timelineEvent';
+
+import type { DailySample } from './dailySample';
+import type { HealthSample } from './healthSample';
+
+export interface SampleCounts {
+  /** Samples that are new or whose value changed. */
+  importedCount: number;
+  /** Duplicates of a stored or incoming sample. */
+  skippedCount: number;
+}
+
+function indexBySourceId<Sample extends DailySample>(samples: readonly Sample[]) {
+  return new Map(samples.map(sample => [sample.sourceId, sample]));
+}
+
+function planSampleChanges(
+  storedSamples: readonly HealthSample[],
+  incomingSamples: readonly DailySample[],
+  { now, createId }: ChangeContext
+): RecordChange<HealthSample>[] {
+  const storedSamplesBySourceId = indexBySourceId(storedSamples);
+  const updatedAt = now.toISOString();
+  const changes: RecordChange<HealthSample>[] = [];
+  for (const sample of indexBySourceId(incomingSamples).values()) {
+    const storedSample = storedSamplesBySourceId.get(sample.sourceId);
+    if (!storedSample) {
+      changes.push(toInsert({ ...sample, id: createId(), updatedAt }));
+    } else if (storedSample.value !== sample.value || storedSample.unit !== sample.unit) {
+      changes.push(toUpdate(storedSample, { ...sample, id: storedSample.id }, now));
+    }
+  }
+  return changes;
+}
+
+function planImportedEvents(
+  storedEvents: readonly TimelineEvent[],
+  dates: readonly LocalDate[],
+  context: ChangeContext
+): RecordChange<TimelineEvent>[] {
+  const datesWithEvent = new Set(
+    storedEvents.filter(event => event.kind === 'imported').map(event => event.localDate)
+  );
+  return dates
+    .filter(date => !datesWithEvent.has(date))
+    .map(localDate =>
+      toInsert(
+        createTimelineEvent({ kind: 'imported', localDate, title: 'Imported signals' }, context)
+      )
+    );
+}
+
+/**
+ * Upserts `incomingSamples` by `sourceId` and gives each of their days one `imported` event.
+ * It reads only the months that the samples fall in.
+ */
+export function planSampleImport(
+  records: Pick<RecordCollections, 'samples' | 'events'>,
+  incomingSamples: readonly DailySample[],
+  context: ChangeContext
+): SampleCounts & { changes: Required<Pick<RecordChanges, 'samples' | 'events'>> } {
+  const dates = Array.from(new Set(incomingSamples.map(sample => sample.localDate)));
+  const monthKeys = Array.from(new Set(dates.map(getMonthKey)));
+  const storedSamples = monthKeys.flatMap(key => getMonthRecords(records.samples, key));
+  const storedEvents = monthKeys.flatMap(key => getMonthRecords(records.events, key));
+
+  const samples = planSampleChanges(storedSamples, incomingSamples, context);
+  return {
+    changes: { samples, events: planImportedEvents(storedEvents, dates, context) },
+    importedCount: samples.length,
+    skippedCount: incomingSamples.length - samples.length,
+  };
+}
