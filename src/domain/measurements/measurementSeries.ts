@@ -1,0 +1,36 @@
+import { compareStrings, groupBy } from '@/utils/collections';
+import { normalizeText } from '@/utils/text';
+
+import type { RecordCollections } from '../records/records';
+import type { LocalDate } from '../time/localDate';
+
+import { listMeasurements, type Measurement } from './measurement';
+
+/** The readings that share one name and one unit, so that no figure mixes units. */
+export interface MeasurementSeries {
+  key: string;
+  latest: Measurement;
+  /** Newest first. */
+  measurements: Measurement[];
+}
+
+function getSeriesKey({ name, unit }: Measurement): string {
+  // NFKC equates the micro sign with the Greek letter mu; keyboards differ in which they type.
+  return JSON.stringify([normalizeText(name), normalizeText(unit.normalize('NFKC'))]);
+}
+
+/** Groups `measurements`, given oldest first, into series ordered by name and unit. */
+export function groupIntoSeries(measurements: readonly Measurement[]): MeasurementSeries[] {
+  return [...groupBy([...measurements].reverse(), getSeriesKey)]
+    .map(([key, group]) => ({ key, latest: group[0], measurements: group }))
+    .sort((left, right) => compareStrings(left.key, right.key));
+}
+
+/** Lists the latest measurement of each series on or before `toDate`, ordered by name and unit. */
+export function listLatestMeasurements(
+  samples: RecordCollections['samples'],
+  toDate: LocalDate
+): Measurement[] {
+  const measurements = listMeasurements(samples).filter(({ date }) => date <= toDate);
+  return groupIntoSeries(measurements).map(({ latest }) => latest);
+}
