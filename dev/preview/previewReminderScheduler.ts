@@ -3,6 +3,39 @@ import type { ReminderScheduler } from '@/services/reminders/ReminderScheduler';
 
 import { createFakeReminderScheduler } from '../reminderScheduler.fake';
 
+import { previewDialogs } from './previewDialogs';
+import { getQueryParameter } from './queryString';
+
+const DELIVERY_INTERVAL_MS = 1000;
+
+async function showMessage(title: string, message: string): Promise<void> {
+  await previewDialogs.showDialog({ title, message, cancelLabel: 'Close', actions: [] });
+}
+
+/**
+ * The `notifications` query parameter selects a restriction: `denied`, `blocked` or `inexact`.
+ * Only the test reminder is shown, as a dialog.
+ */
 export function createPreviewReminderScheduler(clock: Clock): ReminderScheduler {
-  return createFakeReminderScheduler(clock);
+  const mode = getQueryParameter('notifications');
+  const scheduler = createFakeReminderScheduler(clock);
+  scheduler.grantsPermission = mode !== 'denied';
+  scheduler.access = {
+    isAuthorized: mode !== 'denied',
+    isChannelBlocked: mode === 'blocked',
+    canScheduleExactAlarms: mode !== 'inexact',
+    isBatteryOptimized: mode === 'inexact',
+  };
+
+  async function deliverNotifications(): Promise<void> {
+    for (const { reminder, title, body } of await scheduler.deliverDueNotifications()) {
+      if (reminder.kind === 'test') await showMessage(title, body);
+    }
+  }
+  setInterval(() => void deliverNotifications(), DELIVERY_INTERVAL_MS);
+
+  return {
+    ...scheduler,
+    openSystemSettings: () => showMessage('System settings', 'A phone opens its settings here.'),
+  };
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { selectToday } from '@/store/selectors/sessionSelectors';
 import { clockTicked } from '@/store/slices/sessionSlice';
-import { handleAppOpen } from '@/store/thunks/lifecycleThunks';
+import { handleAppOpen, reloadIfTimeZoneChanged } from '@/store/thunks/lifecycleThunks';
 
 import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useServices } from './useServices';
@@ -28,6 +28,7 @@ export function useAppLifecycle(): void {
       cancelTimer = clock.startTimer(
         () => {
           dispatch(clockTicked(clock.getNow()));
+          void dispatch(reloadIfTimeZoneChanged());
           scheduleTick();
         },
         MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS)

@@ -1,3 +1,10 @@
 import type React from 'react';
 
-export const ReminderPermissionBanner: React.FC = () => null;
+import { useAppSelector } from '@/hooks/storeHooks';
+import { selectHasRemindersOn } from '@/store/selectors/reminderSelectors';
+
+import { ReminderProblemBanner } from './ReminderProblemBanner';
+
+/** Reports a problem only while she has a reminder turned on. */
+export const ReminderPermissionBanner: React.FC = () =>
+  useAppSelector(selectHasRemindersOn) ? <ReminderProblemBanner /> : null;

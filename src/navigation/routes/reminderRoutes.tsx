@@ -1,5 +1,13 @@
+import ReminderSettingsScreen from '@/screens/more/ReminderSettingsScreen';
+
+import { Stack } from '../Stack';
+
 export interface ReminderParamList {
   ReminderSettings: undefined;
 }
 
-export const reminderRoutes = null;
+export const reminderRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
+  </Stack.Group>
+);
