@@ -17,6 +17,7 @@ export type AppointmentDetails = Pick<
   Appointment,
   'at' | 'clinicianType' | 'location' | 'questions' | 'reminderOn'
 >;
+export type NewAppointment = AppointmentDetails & Pick<Appointment, 'id' | 'eventIds'>;
 export type AppointmentUpdate = Partial<Omit<Appointment, 'id' | 'updatedAt'>>;
 
 const listAllAppointmentEvents = createMonthlyQuery<TimelineEvent, TimelineEvent>(events =>
@@ -33,13 +34,12 @@ function getEventDates(appointment: Appointment): Pick<TimelineEvent, 'date' | '
 
 /** An appointment entered for an earlier day is history, so its status starts as `done`. */
 export function planAppointmentCreation(
-  fields: AppointmentDetails & Pick<Appointment, 'id'>,
+  fields: NewAppointment,
   context: ChangeContext
 ): RecordChanges {
   const appointment: Appointment = {
     ...fields,
     updatedAt: context.now.toISOString(),
-    eventIds: [],
     outcome: '',
     status: getAppointmentDate(fields) < toLocalDate(context.now) ? 'done' : 'planned',
   };

@@ -41,8 +41,9 @@ export const outcomeFormSchema = z.object({ outcome: createTextSchema(NOTE_MAX_L
 export type QuestionsFormValues = z.input<typeof questionsFormSchema>;
 export type AppointmentFormValues = z.input<typeof appointmentFormSchema>;
 
-export function getQuestionsFormValues({ questions }: Appointment): QuestionsFormValues {
-  return { questions: questions.map(text => ({ text })) };
+/** Empty `questions` give one blank field, ready for typing. */
+export function getQuestionsFormValues(questions: readonly string[]): QuestionsFormValues {
+  return { questions: questions.length > 0 ? questions.map(text => ({ text })) : [{ text: '' }] };
 }
 
 export function getAppointmentFormValues(
@@ -56,7 +57,7 @@ export function getAppointmentFormValues(
       time: DEFAULT_TIME,
       location: '',
       reminderOn: false,
-      questions: [],
+      ...getQuestionsFormValues([]),
     };
   }
   return {
@@ -65,6 +66,6 @@ export function getAppointmentFormValues(
     time: toLocalTime(new Date(appointment.at)),
     location: appointment.location,
     reminderOn: appointment.reminderOn,
-    ...getQuestionsFormValues(appointment),
+    ...getQuestionsFormValues(appointment.questions),
   };
 }

@@ -1,6 +1,33 @@
+import type { DateRange } from '@/domain/time/localDate';
+import AppointmentDetailScreen from '@/screens/appointments/AppointmentDetailScreen';
+import AppointmentEditScreen from '@/screens/appointments/AppointmentEditScreen';
+import AppointmentOutcomeScreen from '@/screens/appointments/AppointmentOutcomeScreen';
+import AppointmentQuestionsScreen from '@/screens/appointments/AppointmentQuestionsScreen';
+import BringUpPickerScreen from '@/screens/appointments/BringUpPickerScreen';
+import ShareReportScreen from '@/screens/appointments/ShareReportScreen';
+import SummaryScreen from '@/screens/appointments/SummaryScreen';
+
+import { Stack } from '../Stack';
+
 export interface AppointmentParamList {
   AppointmentDetail: { appointmentId: string };
-  AppointmentEdit: { appointmentId: string } | undefined;
+  /** Without `appointmentId` it creates an appointment, which starts with `bringUpEventId`. */
+  AppointmentEdit: { appointmentId?: string; bringUpEventId?: string } | undefined;
+  AppointmentQuestions: { appointmentId: string };
+  AppointmentOutcome: { appointmentId: string };
+  BringUpPicker: { appointmentId: string };
+  Summary: { appointmentId?: string } | undefined;
+  ShareReport: { appointmentId?: string; range: DateRange };
 }
 
-export const appointmentRoutes = null;
+export const appointmentRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
+    <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
+    <Stack.Screen name="AppointmentQuestions" component={AppointmentQuestionsScreen} />
+    <Stack.Screen name="AppointmentOutcome" component={AppointmentOutcomeScreen} />
+    <Stack.Screen name="BringUpPicker" component={BringUpPickerScreen} />
+    <Stack.Screen name="Summary" component={SummaryScreen} />
+    <Stack.Screen name="ShareReport" component={ShareReportScreen} />
+  </Stack.Group>
+);

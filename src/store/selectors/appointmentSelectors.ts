@@ -5,11 +5,13 @@ import {
   findNextAppointment,
   partitionAppointments,
 } from '@/domain/appointments/appointmentLists';
+import { listBringUpEntries } from '@/domain/appointments/bringUpEntries';
 
 import type { RootState } from '../rootReducer';
 
-import { selectAppointments } from './recordSelectors';
+import { selectAppointments, selectEvents } from './recordSelectors';
 import { selectNow } from './sessionSelectors';
+import { selectEntrySources } from './timelineSelectors';
 
 export const selectAppointmentById = (state: RootState, appointmentId: string | undefined) =>
   state.appointments.find(({ id }) => id === appointmentId);
@@ -24,3 +26,8 @@ export const selectNextAppointment = (state: RootState) =>
 
 export const selectAppointmentAwaitingOutcome = (state: RootState) =>
   findAppointmentAwaitingOutcome(selectAppointmentLists(state));
+
+export const selectBringUpEntries = createSelector(
+  [selectEvents, selectEntrySources, (_state: RootState, eventIds: readonly string[]) => eventIds],
+  listBringUpEntries
+);

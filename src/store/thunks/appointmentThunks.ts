@@ -2,8 +2,8 @@ import {
   planAppointmentCreation,
   planAppointmentDeletion,
   planAppointmentUpdate,
-  type AppointmentDetails,
   type AppointmentUpdate,
+  type NewAppointment,
 } from '@/domain/appointments/appointmentChanges';
 import { toggleItem } from '@/utils/collections';
 
@@ -12,12 +12,9 @@ import { selectAppointmentById } from '../selectors/appointmentSelectors';
 import { getChangeContext } from './changeContext';
 import { saveChanges, type SaveThunk } from './saveThunks';
 
-export function createAppointment(appointmentId: string, details: AppointmentDetails): SaveThunk {
+export function createAppointment(fields: NewAppointment): SaveThunk {
   return (dispatch, _getState, services) => {
-    const changes = planAppointmentCreation(
-      { ...details, id: appointmentId },
-      getChangeContext(services)
-    );
+    const changes = planAppointmentCreation(fields, getChangeContext(services));
     return dispatch(saveChanges(changes, { message: 'Appointment added' }));
   };
 }
@@ -42,10 +39,16 @@ export function saveAppointmentOutcome(appointmentId: string, outcome: string): 
 }
 
 /** Adds `eventId` to the appointment's `eventIds`, or removes it when it is present. */
-export function toggleAppointmentEvent(appointmentId: string, eventId: string): SaveThunk {
+export function toggleAppointmentEvent(
+  appointmentId: string,
+  eventId: string,
+  message?: string
+): SaveThunk {
   return (dispatch, getState) => {
     const eventIds = selectAppointmentById(getState(), appointmentId)?.eventIds ?? [];
-    return dispatch(updateAppointment(appointmentId, { eventIds: toggleItem(eventIds, eventId) }));
+    return dispatch(
+      updateAppointment(appointmentId, { eventIds: toggleItem(eventIds, eventId) }, message)
+    );
   };
 }
 

@@ -1,0 +1,98 @@
+import { compareStrings } from '@/utils/collections';
+import { joinParts, normalizeText } from '@/utils/text';
+
+import type { RegimenChange } from '../../medications/regimenChanges';
+import { getNearestRegimen } from '../../medications/regimens';
+import { describeRegimen } from '../../medications/regimenText';
+import type { LocalDate } from '../../time/localDate';
+import type { SectionContent, SummaryRow } from '../summary';
+import type { MedicationHistory, SummaryContext } from '../summaryContext';
+
+import { describeMedicationUse } from './medicationUse';
+
+/** The latest uninterrupted use of a medication up to the end of the range. */
+interface Course extends Pick<MedicationHistory, 'medication'> {
+  startDate: LocalDate;
+  /** Undefined while active, and for a medication restored as stopped without an end date. */
+  stop: RegimenChange | undefined;
+  isActive: boolean;
+}
+
+function getLatestCourse(
+  { medication, changes }: MedicationHistory,
+  toDate: LocalDate
+): Course | null {
+  const start = changes.filter(({ kind }) => kind === 'started' || kind === 'resumed').pop();
+  if (!start) return null;
+
+  const isMarkedStopped = medication.status === 'stopped';
+  const lastChange = changes[changes.length - 1];
+  // A planned last day is still a day of use, unless she has stopped the medication.
+  const hasEnded = lastChange?.kind === 'stopped' && (lastChange.date < toDate || isMarkedStopped);
+  const hasUndatedStop = isMarkedStopped && medication.regimens.some(({ endDate }) => !endDate);
+  return {
+    medication,
+    startDate: start.date,
+    stop: hasEnded ? lastChange : undefined,
+    isActive: !hasEnded && !hasUndatedStop,
+  };
+}
+
+function listCourses({ medicationHistories, range }: SummaryContext): Course[] {
+  return medicationHistories.flatMap(history => getLatestCourse(history, range.toDate) ?? []);
+}
+
+function buildCourseRow(
+  { medication, startDate, stop }: Course,
+  context: SummaryContext
+): SummaryRow {
+  const { formatter, range } = context;
+  const regimen = getNearestRegimen(medication, stop?.date ?? range.toDate);
+  const startText = formatter.formatDate(startDate);
+  const datesAndReason = joinParts([
+    stop ? `${startText} – ${formatter.formatDate(stop.date)}` : `Started ${startText}`,
+    medication.reason,
+  ]);
+  return {
+    label: medication.name,
+    values: [
+      `${describeRegimen(regimen, formatter)}\n${datesAndReason}`,
+      joinParts([stop?.description, describeMedicationUse(medication, context)], '\n'),
+    ],
+  };
+}
+
+/** A clinician must not read a partial medication list as complete. */
+function buildMedicationTable(
+  title: string,
+  rows: SummaryRow[],
+  context: SummaryContext
+): SectionContent {
+  const isSelection = context.excludedMedicationIds.length > 0;
+  return { title: isSelection ? `${title} (a selection)` : title, layout: 'table', rows };
+}
+
+export function buildActiveMedicationSection(context: SummaryContext): SectionContent {
+  const rows = listCourses(context)
+    .filter(course => course.isActive)
+    .map(course => buildCourseRow(course, context))
+    .sort((left, right) => compareStrings(normalizeText(left.label), normalizeText(right.label)));
+  return buildMedicationTable('Active medications', rows, context);
+}
+
+export function buildChangeSection(context: SummaryContext): SectionContent {
+  const rows = context.changes.map(({ medicationName, date, description }) => ({
+    label: medicationName,
+    values: [context.formatter.formatDate(date), description],
+  }));
+  return buildMedicationTable('Medication changes', rows, context);
+}
+
+/** Covers her whole history, latest start first. */
+export function buildStoppedMedicationSection(context: SummaryContext): SectionContent {
+  const rows = listCourses(context)
+    .filter(course => !course.isActive)
+    .sort((left, right) => compareStrings(right.startDate, left.startDate))
+    .map(course => buildCourseRow(course, context));
+  return buildMedicationTable('Tried and stopped', rows, context);
+}

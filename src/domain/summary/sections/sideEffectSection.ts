@@ -1,0 +1,49 @@
+import { groupBy } from '@/utils/collections';
+import { deduplicateNames, formatCount, joinParts, normalizeText } from '@/utils/text';
+
+import type { CheckIn } from '../../checkIns/checkIn';
+import { createMonthlyQuery } from '../../records/monthlyQuery';
+import type { SectionContent } from '../summary';
+import type { SummaryContext } from '../summaryContext';
+
+interface SideEffectReport extends Pick<CheckIn, 'date' | 'medicationId'> {
+  name: string;
+  /** Equal for reports of one side effect of one medication. */
+  key: string;
+}
+
+const listSideEffectReports = createMonthlyQuery<CheckIn, SideEffectReport>(checkIns =>
+  checkIns
+    .filter(({ sideEffects }) => sideEffects.length > 0)
+    .flatMap(({ date, medicationId, sideEffects }) =>
+      deduplicateNames(sideEffects).map(name => ({
+        date,
+        medicationId,
+        name,
+        key: JSON.stringify([medicationId, normalizeText(name)]),
+      }))
+    )
+);
+
+/** The count covers the range; the first date can precede it, so that onset is not misreported. */
+export function buildSideEffectSection(context: SummaryContext): SectionContent {
+  const { sources, range, dayCount, formatter, excludedMedicationIds } = context;
+  const reports = listSideEffectReports(sources.checkIns);
+  const reportsInRange = reports
+    .filter(({ date }) => date >= range.fromDate && date <= range.toDate)
+    .filter(({ medicationId }) => !excludedMedicationIds.some(id => id === medicationId))
+    .filter(({ name }) => !context.mentionsExcludedMedication(name));
+
+  const rows = [...groupBy(reportsInRange, ({ key }) => key).values()]
+    .sort((left, right) => right.length - left.length)
+    .map(group => {
+      const firstReport = reports.find(({ key }) => key === group[0].key) ?? group[0];
+      const medication = sources.medications.find(({ id }) => id === firstReport.medicationId);
+      const frequencyText = joinParts([
+        `${formatCount(group.length, 'time')} in ${formatCount(dayCount, 'day')}`,
+        `first noted ${formatter.formatDate(firstReport.date)}`,
+      ]);
+      return { label: firstReport.name, values: [medication?.name ?? '', frequencyText] };
+    });
+  return { title: 'Side effects', layout: 'table', rows };
+}
