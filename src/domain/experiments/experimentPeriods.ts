@@ -30,3 +30,9 @@ export function getExperimentStatus(
   if (today < trial.fromDate) return 'baseline';
   return today <= trial.toDate ? 'trial' : 'complete';
 }
+
+/** An experiment that has not reached `baselineStart` also counts as running. */
+export function isExperimentRunning(experiment: Experiment, today: LocalDate): boolean {
+  const status = getExperimentStatus(experiment, today);
+  return status === 'baseline' || status === 'trial';
+}

@@ -1,9 +1,32 @@
+import type { ExperimentTemplate } from '@/domain/experiments/experimentTemplates';
+import ExperimentDetailScreen from '@/screens/more/ExperimentDetailScreen';
+import ExperimentSetupScreen from '@/screens/more/ExperimentSetupScreen';
+import ExperimentsScreen from '@/screens/more/ExperimentsScreen';
+import HealthImportScreen from '@/screens/more/HealthImportScreen';
+import PaywallScreen from '@/screens/more/PaywallScreen';
+import SubscriptionScreen from '@/screens/more/SubscriptionScreen';
+import TermsScreen from '@/screens/more/TermsScreen';
+
+import { Stack } from '../Stack';
+
 export interface ProParamList {
   Paywall: undefined;
   Subscription: undefined;
   Terms: undefined;
   Trends: undefined;
   Experiments: undefined;
+  ExperimentSetup: { template: ExperimentTemplate };
+  ExperimentDetail: { experimentId: string };
 }
 
-export const proRoutes = null;
+export const proRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Paywall" component={PaywallScreen} />
+    <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+    <Stack.Screen name="Terms" component={TermsScreen} />
+    <Stack.Screen name="Experiments" component={ExperimentsScreen} />
+    <Stack.Screen name="ExperimentSetup" component={ExperimentSetupScreen} />
+    <Stack.Screen name="ExperimentDetail" component={ExperimentDetailScreen} />
+    <Stack.Screen name="HealthImport" component={HealthImportScreen} />
+  </Stack.Group>
+);

@@ -1,5 +1,11 @@
 import type { HealthSource } from './HealthSource';
 
+/** Serves a build without a health store binding, which hides Health import. */
 export function createUnavailableHealthSource(): HealthSource {
-  return { isAvailable: () => Promise.resolve(false) };
+  return {
+    isAvailable: () => Promise.resolve(false),
+    requestAccess: types => Promise.resolve(new Map(types.map(type => [type, 'denied']))),
+    getHistoryStart: () => Promise.resolve(null),
+    read: () => Promise.resolve([]),
+  };
 }

@@ -1,0 +1,55 @@
+import {
+  toInsert,
+  toUpdate,
+  type ChangeContext,
+  type RecordChanges,
+} from '../records/recordChanges';
+import type { RecordCollections } from '../records/records';
+import { toLocalDate, type LocalDate } from '../time/localDate';
+
+import type { Experiment } from './experiment';
+import type { ExperimentValues } from './experimentForm';
+import { summarizeExperiment, type ExperimentSources } from './experimentSummary';
+
+function deriveFields(
+  records: ExperimentSources,
+  experiment: Experiment,
+  today: LocalDate
+): Experiment {
+  const { status, resultDiff } = summarizeExperiment(records, experiment, today);
+  return { ...experiment, status, resultDiff };
+}
+
+export function planExperimentStart(
+  records: ExperimentSources,
+  values: ExperimentValues,
+  { now, createId }: ChangeContext
+): RecordChanges {
+  const experiment: Experiment = {
+    ...values,
+    id: createId(),
+    updatedAt: now.toISOString(),
+    status: 'baseline',
+    resultDiff: null,
+  };
+  return { experiments: [toInsert(deriveFields(records, experiment, toLocalDate(now)))] };
+}
+
+export function planExperimentAbandonment(experiment: Experiment, now: Date): RecordChanges {
+  return { experiments: [toUpdate(experiment, { status: 'abandoned' }, now)] };
+}
+
+/**
+ * Updates the stored `status` and `resultDiff`, which a backup exports. `updatedAt` is kept, so
+ * that a derived value never outranks an abandonment in a merge.
+ */
+export function planExperimentRefresh(records: RecordCollections, today: LocalDate): RecordChanges {
+  return {
+    experiments: records.experiments
+      .map(before => ({ before, after: deriveFields(records, before, today) }))
+      .filter(
+        ({ before, after }) =>
+          after.status !== before.status || after.resultDiff !== before.resultDiff
+      ),
+  };
+}

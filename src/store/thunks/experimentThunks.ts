@@ -1,0 +1,41 @@
+import type { Experiment } from '@/domain/experiments/experiment';
+import {
+  planExperimentAbandonment,
+  planExperimentRefresh,
+  planExperimentStart,
+} from '@/domain/experiments/experimentChanges';
+import type { ExperimentValues } from '@/domain/experiments/experimentForm';
+import { hasChanges, toDelete } from '@/domain/records/recordChanges';
+import { toLocalDate } from '@/domain/time/localDate';
+
+import type { AppThunk } from '../types';
+
+import { getChangeContext } from './changeContext';
+import { saveChanges, type SaveThunk } from './saveThunks';
+
+export function startExperiment(values: ExperimentValues): SaveThunk {
+  return (dispatch, getState, services) => {
+    const changes = planExperimentStart(getState(), values, getChangeContext(services));
+    return dispatch(saveChanges(changes, { message: 'Experiment saved' }));
+  };
+}
+
+export function abandonExperiment(experiment: Experiment): SaveThunk {
+  return (dispatch, _getState, { clock }) => {
+    const changes = planExperimentAbandonment(experiment, clock.getNow());
+    return dispatch(saveChanges(changes, { message: 'Experiment abandoned', isUndoable: true }));
+  };
+}
+
+export function deleteExperiment(experiment: Experiment): SaveThunk {
+  const changes = { experiments: [toDelete(experiment)] };
+  return saveChanges(changes, { message: 'Experiment deleted', isUndoable: true });
+}
+
+export function refreshExperiments(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    if (getState().session.isTransactionRunning) return;
+    const changes = planExperimentRefresh(getState(), toLocalDate(clock.getNow()));
+    if (hasChanges(changes)) await dispatch(saveChanges(changes));
+  };
+}
