@@ -10,8 +10,7 @@ export const SYSTOLIC_TYPE = 'blood_pressure_systolic';
 export const DIASTOLIC_TYPE = 'blood_pressure_diastolic';
 export const LAB_TYPE_PREFIX = 'lab:';
 
-export const MEASUREMENT_KINDS = ['weight', 'bloodPressure', 'lab'] as const;
-export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
+export type MeasurementKind = 'weight' | 'bloodPressure' | 'lab';
 
 /** One typed reading. */
 export interface Measurement {

@@ -34,3 +34,8 @@ export function listLatestMeasurements(
   const measurements = listMeasurements(samples).filter(({ date }) => date <= toDate);
   return groupIntoSeries(measurements).map(({ latest }) => latest);
 }
+
+/** "TSH (mU/L)" */
+export function formatSeriesLabel(name: string, unit: string): string {
+  return unit === '' ? name : `${name} (${unit})`;
+}

@@ -1,10 +1,29 @@
 import type { LocalDate } from '@/domain/time/localDate';
+import TrendsScreen from '@/screens/more/TrendsScreen';
+import BleedingHistoryScreen from '@/screens/timeline/BleedingHistoryScreen';
+import CalendarDayScreen from '@/screens/timeline/CalendarDayScreen';
+import MeasurementEditScreen from '@/screens/timeline/MeasurementEditScreen';
+import MeasurementHistoryScreen from '@/screens/timeline/MeasurementHistoryScreen';
+import MeasurementsScreen from '@/screens/timeline/MeasurementsScreen';
+
+import { Stack } from '../Stack';
 
 export interface HistoryParamList {
   CalendarDay: { date: LocalDate };
   BleedingHistory: undefined;
   Measurements: undefined;
-  MeasurementEdit: { sampleId: string } | undefined;
+  MeasurementHistory: { seriesKey: string };
+  /** `sampleId` edits a measurement. A new one takes `date`, and the name and unit of `templateSampleId`. */
+  MeasurementEdit: { sampleId?: string; templateSampleId?: string; date?: LocalDate } | undefined;
 }
 
-export const historyRoutes = null;
+export const historyRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="CalendarDay" component={CalendarDayScreen} />
+    <Stack.Screen name="BleedingHistory" component={BleedingHistoryScreen} />
+    <Stack.Screen name="Measurements" component={MeasurementsScreen} />
+    <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
+    <Stack.Screen name="MeasurementEdit" component={MeasurementEditScreen} />
+    <Stack.Screen name="Trends" component={TrendsScreen} />
+  </Stack.Group>
+);

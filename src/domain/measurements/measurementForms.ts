@@ -1,0 +1,177 @@
+import { z } from 'zod';
+
+import { formatDecimal } from '@/utils/text';
+
+import { createRequiredTextSchema, createTextSchema, NAME_MAX_LENGTH } from '../forms/fieldSchemas';
+import { isAmbiguousDecimal, parseDecimal } from '../numbers/parseDecimal';
+import type { LocalDate } from '../time/localDate';
+import { localDateSchema } from '../time/timeSchemas';
+
+import {
+  LAB_TYPE_PREFIX,
+  SYSTOLIC_TYPE,
+  WEIGHT_TYPE,
+  type Measurement,
+  type MeasurementKind,
+} from './measurement';
+import type { MeasurementFields } from './measurementChanges';
+
+const UNIT_MAX_LENGTH = 20;
+const MAX_WEIGHT_OR_PRESSURE = 999;
+const MAX_LAB_MAGNITUDE = 999_999_999;
+const MINUS_SIGN_PATTERN = /^[-−–]/;
+
+/** The inputs of every kind, so that switching `kind` keeps what she has typed. */
+export interface MeasurementFormValues {
+  kind: MeasurementKind;
+  date: LocalDate;
+  weight: string;
+  weightUnit: string;
+  systolic: string;
+  diastolic: string;
+  labName: string;
+  labValue: string;
+  labUnit: string;
+}
+
+function removeMinusSign(text: string): string {
+  return text.replace(MINUS_SIGN_PATTERN, '');
+}
+
+function describeInvalidNumber(text: string, example: string): string {
+  if (!isAmbiguousDecimal(removeMinusSign(text))) return `Enter a number, such as ${example}.`;
+  return `This can be read two ways. Type ${text.replace(/[.,]/, '')} for a whole number or ${text}0 for a decimal.`;
+}
+
+function parseSignedDecimal(text: string): number | null {
+  const magnitude = parseDecimal(removeMinusSign(text));
+  return magnitude !== null && MINUS_SIGN_PATTERN.test(text) ? -magnitude : magnitude;
+}
+
+function createNumberSchema(example: string, maximumMagnitude: number) {
+  return z
+    .string()
+    .trim()
+    .refine(text => parseSignedDecimal(text) !== null, {
+      error: issue => describeInvalidNumber(String(issue.input), example),
+    })
+    .transform(parseSignedDecimal)
+    .pipe(
+      z.number().refine(value => Math.abs(value) <= maximumMagnitude, 'This number is too large.')
+    );
+}
+
+function createPositiveNumberSchema(example: string) {
+  return createNumberSchema(example, MAX_WEIGHT_OR_PRESSURE).pipe(
+    z.number().positive('Enter a number above 0.')
+  );
+}
+
+/** Validates only the inputs of the selected `kind`. */
+export function createMeasurementFormSchema(maximumDate: LocalDate) {
+  const date = localDateSchema.refine(
+    value => value <= maximumDate,
+    'Choose today or an earlier day.'
+  );
+  const inputsSchema = z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('weight'),
+      date,
+      weight: createPositiveNumberSchema('68.4'),
+      weightUnit: z.string(),
+    }),
+    z
+      .object({
+        kind: z.literal('bloodPressure'),
+        date,
+        systolic: createPositiveNumberSchema('124'),
+        diastolic: createPositiveNumberSchema('76'),
+      })
+      .refine(({ systolic, diastolic }) => diastolic < systolic, {
+        path: ['diastolic'],
+        error: 'The bottom number is the smaller of the two. Check their order.',
+      }),
+    z.object({
+      kind: z.literal('lab'),
+      date,
+      labName: createRequiredTextSchema(NAME_MAX_LENGTH, 'Enter the name of the test.'),
+      labValue: createNumberSchema('2.5', MAX_LAB_MAGNITUDE),
+      labUnit: createTextSchema(UNIT_MAX_LENGTH),
+    }),
+  ]);
+
+  return z
+    .transform((values: MeasurementFormValues): z.input<typeof inputsSchema> => values)
+    .pipe(inputsSchema)
+    .transform((values): MeasurementFields => {
+      const commonFields = { date: values.date, diastolicValue: null };
+      switch (values.kind) {
+        case 'weight':
+          return {
+            ...commonFields,
+            type: WEIGHT_TYPE,
+            value: values.weight,
+            unit: values.weightUnit,
+          };
+        case 'bloodPressure':
+          return {
+            ...commonFields,
+            type: SYSTOLIC_TYPE,
+            value: values.systolic,
+            diastolicValue: values.diastolic,
+            unit: 'mmHg',
+          };
+        case 'lab':
+          return {
+            ...commonFields,
+            type: LAB_TYPE_PREFIX + values.labName,
+            value: values.labValue,
+            unit: values.labUnit,
+          };
+      }
+    });
+}
+
+/** Appends a zero to a value such as 1.234, which the form would reject as ambiguous. */
+function formatInputNumber(value: number | null): string {
+  const text = value === null ? '' : formatDecimal(value);
+  return isAmbiguousDecimal(removeMinusSign(text)) ? `${text}0` : text;
+}
+
+/** Returns an empty form. It takes the kind, name and unit of `template`, when given. */
+export function createMeasurementFormValues(
+  date: LocalDate,
+  weightUnit: string,
+  template?: Measurement
+): MeasurementFormValues {
+  return {
+    kind: template?.kind ?? 'weight',
+    date,
+    weight: '',
+    weightUnit: template?.kind === 'weight' ? template.unit : weightUnit,
+    systolic: '',
+    diastolic: '',
+    labName: template?.kind === 'lab' ? template.name : '',
+    labValue: '',
+    labUnit: template?.kind === 'lab' ? template.unit : '',
+  };
+}
+
+const VALUE_FIELDS = { weight: 'weight', bloodPressure: 'systolic', lab: 'labValue' } as const;
+
+export function toMeasurementFormValues(measurement: Measurement): MeasurementFormValues {
+  return {
+    ...createMeasurementFormValues(measurement.date, measurement.unit, measurement),
+    [VALUE_FIELDS[measurement.kind]]: formatInputNumber(measurement.value),
+    diastolic: formatInputNumber(measurement.diastolicValue),
+  };
+}
+
+/** Returns the unit of the latest weight in `measurements`, else the usual one in `regionCode`. */
+export function getDefaultWeightUnit(
+  measurements: readonly Measurement[],
+  regionCode: string | null
+): string {
+  const latestWeight = measurements.filter(({ kind }) => kind === 'weight').pop();
+  return latestWeight?.unit ?? (regionCode === 'US' ? 'lb' : 'kg');
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type React from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Card, DateField, FormField, FormScreen, SegmentedControl } from '@/components/common';
+import { MeasurementInputs } from '@/components/measurements/MeasurementInputs';
+import { getMaximumCheckInDate } from '@/domain/checkIns/checkInForms';
+import {
+  createMeasurementFormSchema,
+  createMeasurementFormValues,
+  getDefaultWeightUnit,
+  toMeasurementFormValues,
+} from '@/domain/measurements/measurementForms';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useServices } from '@/hooks/useServices';
+import type { AppScreenProps } from '@/navigation/types';
+import { selectMeasurementById, selectMeasurements } from '@/store/selectors/measurementSelectors';
+import { selectToday } from '@/store/selectors/sessionSelectors';
+import { saveMeasurement } from '@/store/thunks/measurementThunks';
+
+const KIND_OPTIONS = [
+  { value: 'weight', label: 'Weight' },
+  { value: 'bloodPressure', label: 'Blood pressure' },
+  { value: 'lab', label: 'Lab result' },
+] as const;
+
+const MeasurementEditScreen: React.FC<AppScreenProps<'MeasurementEdit'>> = ({ route }) => {
+  const { sampleId, templateSampleId, date } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const { regionCode } = useServices().systemSettings.getLocalePreferences();
+  const today = useAppSelector(selectToday);
+  const measurement = useAppSelector(state => selectMeasurementById(state, sampleId));
+  const template = useAppSelector(state => selectMeasurementById(state, templateSampleId));
+  const weightUnit = getDefaultWeightUnit(useAppSelector(selectMeasurements), regionCode);
+  const maximumDate = getMaximumCheckInDate(today, measurement?.date);
+  const form = useForm({
+    resolver: zodResolver(createMeasurementFormSchema(maximumDate)),
+    defaultValues: measurement
+      ? toMeasurementFormValues(measurement)
+      : createMeasurementFormValues(date ?? today, weightUnit, template),
+  });
+
+  return (
+    <FormScreen
+      title={measurement ? 'Edit measurement' : 'New measurement'}
+      form={form}
+      onSubmit={fields => dispatch(saveMeasurement(fields, sampleId))}
+    >
+      {!measurement && (
+        <FormField control={form.control} name="kind">
+          {field => (
+            <SegmentedControl label="Kind of measurement" options={KIND_OPTIONS} {...field} />
+          )}
+        </FormField>
+      )}
+      <Card>
+        <MeasurementInputs form={form} />
+        <FormField control={form.control} name="date">
+          {field => <DateField label="Date" maximumDate={maximumDate} {...field} />}
+        </FormField>
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default MeasurementEditScreen;
