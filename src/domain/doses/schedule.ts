@@ -12,12 +12,15 @@ import {
   type LocalTime,
 } from '../time/localDate';
 
-export interface ScheduledDose {
-  medicationId: string;
+export interface RegimenDose {
   date: LocalDate;
   time: LocalTime;
   amount: number;
   scheduledAt: Instant;
+}
+
+export interface ScheduledDose extends RegimenDose {
+  medicationId: string;
 }
 
 /** Returns the one-based day of `date` within a cyclic regimen, counting pause days too. */
@@ -56,17 +59,22 @@ export function getDoseAmount(regimen: Regimen, date: LocalDate, time: LocalTime
   );
 }
 
-/** Lists the doses that the regimen in force on `date` schedules, even for a stopped medication. */
-export function listDosesOnDate(medication: Medication, date: LocalDate): ScheduledDose[] {
-  const regimen = getRegimenOnDate(medication, date);
-  if (!regimen || !isDoseDay(regimen, date)) return [];
+/** Lists the doses that `regimen` schedules on `date`, ignoring its start and end dates. */
+export function listRegimenDoses(regimen: Regimen, date: LocalDate): RegimenDose[] {
+  if (!isDoseDay(regimen, date)) return [];
   return listDoseTimes(regimen).map(time => ({
-    medicationId: medication.id,
     date,
     time,
     amount: getDoseAmount(regimen, date, time),
     scheduledAt: combineDateAndTime(date, time).toISOString(),
   }));
+}
+
+/** Lists the doses that the regimen in force on `date` schedules, even for a stopped medication. */
+export function listDosesOnDate(medication: Medication, date: LocalDate): ScheduledDose[] {
+  const regimen = getRegimenOnDate(medication, date);
+  if (!regimen) return [];
+  return listRegimenDoses(regimen, date).map(dose => ({ medicationId: medication.id, ...dose }));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate } from '../time/localDate';
+import { addLocalDays, MAXIMUM_DATE, MINIMUM_DATE, type LocalDate } from '../time/localDate';
 
 import type { Medication, Regimen } from './medication';
 
@@ -25,6 +25,14 @@ export function getNearestRegimen(medication: Medication, date: LocalDate): Regi
     regimens.find(other => !hasEndedBefore(other, date)) ?? regimens[regimens.length - 1];
   if (!regimen) throw new Error(`medication ${id} has an empty regimens array`);
   return regimen;
+}
+
+export function getFirstRegimen(medication: Medication): Regimen {
+  return getNearestRegimen(medication, MINIMUM_DATE);
+}
+
+export function getLastRegimen(medication: Medication): Regimen {
+  return getNearestRegimen(medication, MAXIMUM_DATE);
 }
 
 /** A medication is active until it is stopped or its last regimen has ended. */

@@ -13,3 +13,16 @@ export function parseDecimal(text: string): number | null {
   const value = Number(trimmedText.replace(',', '.'));
   return Number.isFinite(value) ? value : null;
 }
+
+/** Formats `value` so that `parseDecimal` reads it back: 1.125 becomes "1.1250". */
+export function formatEditableDecimal(value: number): string {
+  const text = String(value);
+  return isAmbiguousDecimal(text) ? `${text}0` : text;
+}
+
+/** Offers an unambiguous spelling for each reading of `text`, which `isAmbiguousDecimal` matches. */
+export function describeAmbiguousDecimal(text: string): string {
+  const integer = Number(text.replace(/[.,]/, ''));
+  const decimal = Number(text.replace(',', '.'));
+  return `“${text.trim()}” can be read two ways. Type ${integer} or ${formatEditableDecimal(decimal)}.`;
+}

@@ -1,7 +1,40 @@
+import type { RegimenTarget } from '@/domain/medications/forms/regimenForm';
+import type { LocalDate } from '@/domain/time/localDate';
+import DoseAddScreen from '@/screens/medications/DoseAddScreen';
+import DoseEditScreen from '@/screens/medications/DoseEditScreen';
+import DoseHistoryScreen from '@/screens/medications/DoseHistoryScreen';
+import MedicationCheckInsScreen from '@/screens/medications/MedicationCheckInsScreen';
+import MedicationDetailScreen from '@/screens/medications/MedicationDetailScreen';
+import MedicationEditScreen from '@/screens/medications/MedicationEditScreen';
+import MedicationStopScreen from '@/screens/medications/MedicationStopScreen';
+import RegimenEditScreen from '@/screens/medications/RegimenEditScreen';
+import SupplyEditScreen from '@/screens/medications/SupplyEditScreen';
+
+import { Stack } from '../Stack';
+
 export interface MedicationParamList {
   MedicationDetail: { medicationId: string };
   MedicationEdit: { medicationId: string } | undefined;
+  MedicationStop: { medicationId: string };
+  MedicationCheckIns: { medicationId: string };
+  /** `startDate` identifies the regimen to correct, and defaults to that of the last one. */
+  RegimenEdit: { medicationId: string; mode: RegimenTarget['mode']; startDate?: LocalDate };
+  SupplyEdit: { medicationId: string };
+  DoseHistory: { medicationId: string };
+  DoseAdd: { medicationId: string };
   DoseEdit: { doseLogId: string };
 }
 
-export const medicationRoutes = null;
+export const medicationRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="MedicationDetail" component={MedicationDetailScreen} />
+    <Stack.Screen name="MedicationEdit" component={MedicationEditScreen} />
+    <Stack.Screen name="MedicationStop" component={MedicationStopScreen} />
+    <Stack.Screen name="MedicationCheckIns" component={MedicationCheckInsScreen} />
+    <Stack.Screen name="RegimenEdit" component={RegimenEditScreen} />
+    <Stack.Screen name="SupplyEdit" component={SupplyEditScreen} />
+    <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
+    <Stack.Screen name="DoseAdd" component={DoseAddScreen} />
+    <Stack.Screen name="DoseEdit" component={DoseEditScreen} />
+  </Stack.Group>
+);

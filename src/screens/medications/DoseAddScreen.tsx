@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type React from 'react';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Card, DateField, FormScreen, SegmentedControl } from '@/components/common';
+import { FieldFrame } from '@/components/common/FieldFrame';
+import { DoseFields } from '@/components/medications/form/DoseFields';
+import type { MedicationProps } from '@/components/medications/MedicationRow';
+import { listDoseDrafts } from '@/domain/doses/doseCorrection';
+import {
+  createDoseFormSchema,
+  toDoseValues,
+  type DoseDraft,
+  type DoseValues,
+} from '@/domain/doses/doseForm';
+import type { LocalDate } from '@/domain/time/localDate';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useRouteMedication } from '@/hooks/useRouteMedication';
+import type { AppScreenProps } from '@/navigation/types';
+import { selectDoseLogs } from '@/store/selectors/recordSelectors';
+import { selectNow, selectToday } from '@/store/selectors/sessionSelectors';
+import { addPastDose } from '@/store/thunks/doseHistoryThunks';
+
+const DoseAddForm: React.FC<MedicationProps> = ({ medication }) => {
+  const dispatch = useAppDispatch();
+  const { formatTime } = useDateFormatter();
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const doseLogs = useAppSelector(selectDoseLogs);
+  const [drafts, setDrafts] = useState(() => listDoseDrafts(doseLogs, medication, today, now));
+  const [draft, setDraft] = useState(drafts[0]);
+  const form = useForm<DoseValues>({
+    resolver: zodResolver(createDoseFormSchema(draft, now)),
+    // Choosing another dose replaces the suggested values, but keeps an entered time and amount.
+    values: toDoseValues(draft),
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  const handleDraftChange = (selectedDraft: DoseDraft) => {
+    setDraft(selectedDraft);
+    form.resetField('status');
+    form.resetField('takenDate');
+  };
+  const handleDateChange = (date: LocalDate) => {
+    const dateDrafts = listDoseDrafts(doseLogs, medication, date, now);
+    setDrafts(dateDrafts);
+    handleDraftChange(dateDrafts[0]);
+  };
+
+  return (
+    <FormScreen
+      title="Add a dose"
+      subtitle={medication.name}
+      form={form}
+      onSubmit={values => dispatch(addPastDose(draft, values))}
+    >
+      <Card>
+        <DateField label="Day" value={draft.date} maximumDate={today} onChange={handleDateChange} />
+        {drafts.length > 1 && (
+          <FieldFrame label="Which dose">
+            <SegmentedControl
+              label="Which dose"
+              options={drafts.map(value => ({
+                value,
+                label: value.scheduledAt === null ? 'Extra dose' : `Due ${formatTime(value.time)}`,
+              }))}
+              value={draft}
+              onChange={handleDraftChange}
+            />
+          </FieldFrame>
+        )}
+      </Card>
+      <DoseFields
+        control={form.control}
+        medication={medication}
+        dose={draft}
+        hasDateField={draft.scheduledAt !== null}
+      />
+    </FormScreen>
+  );
+};
+
+const DoseAddScreen: React.FC<AppScreenProps<'DoseAdd'>> = ({ route }) => {
+  const medication = useRouteMedication(route.params.medicationId);
+  return medication ? <DoseAddForm medication={medication} /> : null;
+};
+
+export default DoseAddScreen;
