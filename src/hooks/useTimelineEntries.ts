@@ -62,7 +62,8 @@ export function useTimelineEntries(
 
   const hasMore = stopReason !== 'end';
   const loadMore = () => {
-    if (hasMore) setLimits({ filterKey, entryLimit: entries.length + PAGE_SIZE, scanLimit });
+    if (stopReason !== 'entryLimit') return;
+    setLimits({ filterKey, entryLimit: entries.length + PAGE_SIZE, scanLimit });
   };
 
   return { entries, isSearching, hasMore, loadMore };

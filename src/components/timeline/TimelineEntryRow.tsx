@@ -10,6 +10,7 @@ import { joinParts } from '@/utils/text';
 
 import { getEventAppearance } from './eventAppearance';
 import { EventMarker } from './EventMarker';
+import { TitleRow } from './TitleRow';
 
 interface TimelineEntryRowProps {
   entry: TimelineEntry;
@@ -37,7 +38,11 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
   const isCheckbox = isSelected !== undefined;
   const fullDate = formatDate(event.localDate, event.datePrecision);
   const hasShortDate = isGrouped && event.datePrecision === 'day';
-  const texts = [...lines, joinParts([formatTags(event.tags), lifeStageName])].filter(Boolean);
+  const texts = [
+    event.startsLifeStage ? 'Life stage began' : '',
+    ...lines,
+    joinParts([formatTags(event.tags), lifeStageName]),
+  ].filter(Boolean);
 
   return (
     <Touchable
@@ -56,7 +61,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
           (isHighlighted || isSelected) && styles.highlightedCard,
         ]}
       >
-        <View style={styles.header}>
+        <TitleRow>
           <AppText variant="strong">{title}</AppText>
           <View style={styles.date}>
             {event.flagged && <Icon name="flag" size={14} color={COLORS.amber} />}
@@ -64,7 +69,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
               {hasShortDate ? formatWeekdayAndDay(event.localDate) : fullDate}
             </AppText>
           </View>
-        </View>
+        </TitleRow>
         {texts.map((text, index) => (
           <AppText key={index} variant="caption" numberOfLines={MAX_LINES_PER_TEXT}>
             {text}
@@ -89,12 +94,5 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: 14 },
   groupedCard: { marginVertical: SPACING.md / 2 },
   highlightedCard: { borderColor: COLORS.accent },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   date: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,8 +1,8 @@
-import { compareStrings } from '@/utils/collections';
-
 import { createMonthlyQuery } from '../records/monthlyQuery';
 import type { DatePrecision } from '../time/dateFormatter';
 import type { LocalDate } from '../time/localDate';
+import { getCoveredRange } from '../timeline/approximateDate';
+import { compareEvents } from '../timeline/eventOrder';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 
 export const LIFE_STAGE_NAMES = [
@@ -30,7 +30,7 @@ export interface LifeStage {
 export const listLifeStages = createMonthlyQuery<TimelineEvent, LifeStage>(events =>
   events
     .filter(event => event.startsLifeStage)
-    .sort((left, right) => compareStrings(left.localDate + left.date, right.localDate + right.date))
+    .sort(compareEvents)
     .flatMap(({ id, lifeStage, localDate, datePrecision }) =>
       lifeStage ? { eventId: id, name: lifeStage, startDate: localDate, datePrecision } : []
     )
@@ -41,4 +41,40 @@ export function getLifeStageOnDate(
   date: LocalDate
 ): LifeStage | undefined {
   return stages.filter(stage => stage.startDate <= date).pop();
+}
+
+/** An approximate date, with the stage that she chose for it, if any. */
+export type StagedDate = Pick<TimelineEvent, 'localDate' | 'datePrecision' | 'lifeStage'>;
+
+/** The stage that she chose for `event` takes precedence over the stage of its date. */
+export function getEventStageName(
+  stages: readonly LifeStage[],
+  event: StagedDate
+): string | undefined {
+  return event.lifeStage ?? getLifeStageOnDate(stages, event.localDate)?.name;
+}
+
+/**
+ * A month or year can span several stages. Returns the one that `date.lifeStage` names, or else
+ * the stage on the first day.
+ */
+export function findContainingStage(
+  stages: readonly LifeStage[],
+  date: StagedDate
+): LifeStage | undefined {
+  const { fromDate, toDate } = getCoveredRange(date);
+  const namedStage = stages.find(
+    ({ name, startDate }) => name === date.lifeStage && startDate >= fromDate && startDate <= toDate
+  );
+  return namedStage ?? getLifeStageOnDate(stages, fromDate);
+}
+
+/** Lists the standard names, then her own, including an unsaved `selectedName`. */
+export function listLifeStageNames(
+  stages: readonly LifeStage[],
+  selectedName: string | null
+): string[] {
+  const names = new Set([...LIFE_STAGE_NAMES, ...stages.map(({ name }) => name)]);
+  if (selectedName) names.add(selectedName);
+  return [...names];
 }

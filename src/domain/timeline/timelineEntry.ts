@@ -1,10 +1,11 @@
 import { joinParts } from '@/utils/text';
 
 import { describeCheckIn } from '../checkIns/checkInText';
-import { checkInsAdapter, samplesAdapter, type RecordCollections } from '../records/records';
-import { isManualSample } from '../samples/healthSample';
+import type { Medication } from '../medications/medication';
+import type { RecordCollections } from '../records/records';
 import { describeSample } from '../samples/sampleText';
 
+import { getEventSubject } from './eventSubject';
 import type { TimelineEvent } from './timelineEvent';
 
 export type EntrySources = Pick<
@@ -21,57 +22,39 @@ export interface TimelineEntry {
   medicationId: string | null;
 }
 
-type EntryText = Partial<Omit<TimelineEntry, 'event'>>;
-
-function describeMedicationReference(
-  medicationId: string | null,
-  sources: EntrySources
-): EntryText {
-  const medication = sources.medications.find(({ id }) => id === medicationId);
-  return medication ? { title: medication.name, medicationId } : {};
+interface EntryContent {
+  lines: string[];
+  medication?: Medication;
 }
 
-function describeReference(event: TimelineEvent, sources: EntrySources): EntryText {
-  switch (event.kind) {
-    case 'note':
-      return {};
-    case 'medication_change':
-      return describeMedicationReference(event.refId, sources);
-    case 'checkin': {
-      const checkIn = checkInsAdapter
-        .listOnDate(sources.checkIns, event.localDate)
-        .find(({ id }) => id === event.refId);
-      if (!checkIn) return {};
+function getEntryContent(event: TimelineEvent, sources: EntrySources): EntryContent {
+  const subject = getEventSubject(event, sources);
+  switch (subject.type) {
+    case 'medication':
+      return { lines: [event.body], medication: subject.medication };
+    case 'checkIn':
       return {
-        lines: describeCheckIn(checkIn),
-        ...describeMedicationReference(checkIn.medicationId, sources),
+        lines: describeCheckIn(subject.checkIn),
+        medication: sources.medications.find(({ id }) => id === subject.checkIn.medicationId),
       };
-    }
     case 'appointment': {
-      const appointment = sources.appointments.find(({ id }) => id === event.refId);
-      if (!appointment) return {};
-      const context = joinParts([
-        appointment.status === 'cancelled' && 'Cancelled',
-        appointment.location,
-      ]);
-      return { lines: [context, appointment.outcome].filter(line => line !== '') };
+      const { status, location, outcome } = subject.appointment;
+      return { lines: [joinParts([status === 'cancelled' && 'Cancelled', location]), outcome] };
     }
-    case 'imported': {
-      const samples = samplesAdapter
-        .listOnDate(sources.samples, event.localDate)
-        .filter(sample => !isManualSample(sample));
-      return samples.length > 0 ? { lines: [joinParts(samples.map(describeSample))] } : {};
-    }
+    case 'importedDay':
+      return { lines: [joinParts(subject.samples.map(describeSample)), event.body] };
+    default:
+      return { lines: [event.body] };
   }
 }
 
 /** Falls back to the event's own `title` and `body` when it refers to no existing record. */
 export function resolveTimelineEntry(event: TimelineEvent, sources: EntrySources): TimelineEntry {
+  const { lines, medication } = getEntryContent(event, sources);
   return {
     event,
-    title: event.title,
-    lines: event.body === '' ? [] : [event.body],
-    medicationId: null,
-    ...describeReference(event, sources),
+    title: medication?.name ?? event.title,
+    lines: lines.filter(line => line !== ''),
+    medicationId: medication?.id ?? null,
   };
 }

@@ -27,7 +27,7 @@ export const timelineEventSchema = baseRecordSchema.extend({
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 export type TimelineEventKind = TimelineEvent['kind'];
 
-type TimelineEventFields = Pick<TimelineEvent, 'kind' | 'localDate' | 'title'> &
+export type TimelineEventFields = Pick<TimelineEvent, 'kind' | 'localDate' | 'title'> &
   Partial<Omit<TimelineEvent, 'id' | 'updatedAt'>>;
 
 /** An event of today is timed `now`; on any other day the time is unknown, so it is noon. */

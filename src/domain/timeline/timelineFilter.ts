@@ -24,6 +24,10 @@ export const EMPTY_FILTER: TimelineFilter = {
   isFlaggedOnly: false,
 };
 
+export function isFilterEmpty({ query, kinds, tags, isFlaggedOnly }: TimelineFilter): boolean {
+  return query.trim() === '' && kinds.length === 0 && tags.length === 0 && !isFlaggedOnly;
+}
+
 /** Returns the matching entries of one month, newest first. */
 export type MonthReader = (monthEvents: readonly TimelineEvent[]) => TimelineEntry[];
 

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { eventsAdapter } from '@/domain/records/records';
+import { listTags } from '@/domain/timeline/tags';
 import type { EntrySources } from '@/domain/timeline/timelineEntry';
 
 import type { RootState } from '../rootReducer';
@@ -28,3 +29,5 @@ export const selectEventById = createSelector(
   (events, eventId) =>
     eventId === undefined ? undefined : eventsAdapter.findLatest(events, ({ id }) => id === eventId)
 );
+
+export const selectTags = createSelector([selectEvents], listTags);

@@ -1,0 +1,111 @@
+import { compareStrings } from '@/utils/collections';
+import { joinParts } from '@/utils/text';
+
+import type { Medication } from '../medications/medication';
+import { createMonthlyQuery } from '../records/monthlyQuery';
+import { eventsAdapter, type RecordCollections } from '../records/records';
+import { compareEvents } from '../timeline/eventOrder';
+import { resolveTimelineEntry, type EntrySources } from '../timeline/timelineEntry';
+import type { TimelineEvent } from '../timeline/timelineEvent';
+
+import type { StagedDate } from './lifeStages';
+import { listMedicationCourses, type DateSpan } from './medicationCourses';
+
+/** A line of the Life view: a flagged entry, a note or a medication course. */
+export interface Milestone extends StagedDate {
+  key: string;
+  title: string;
+  /** Undefined for a course whose start has no event. */
+  eventId: string | undefined;
+  course: DateSpan | null;
+  isFlagged: boolean;
+  /** A section that cannot show every milestone shows those with the highest priority. */
+  priority: number;
+}
+
+/** A note dated by month or year was remembered long afterwards, so it is likely to matter. */
+const PRIORITIES = { flaggedNote: 4, approximateNote: 3, course: 2, flaggedEntry: 1, note: 0 };
+
+function isWrittenNote(event: TimelineEvent): boolean {
+  return event.kind === 'note' && event.refId === null;
+}
+
+function getEventPriority(event: TimelineEvent): number {
+  if (!isWrittenNote(event)) return PRIORITIES.flaggedEntry;
+  if (event.flagged) return PRIORITIES.flaggedNote;
+  return event.datePrecision === 'day' ? PRIORITIES.note : PRIORITIES.approximateNote;
+}
+
+const listMilestoneEvents = createMonthlyQuery<TimelineEvent, TimelineEvent>(events =>
+  events
+    .filter(event => !event.startsLifeStage && (event.flagged || isWrittenNote(event)))
+    .sort(compareEvents)
+);
+
+/** A title such as "Daily check-in" says little alone, so it is followed by the first line. */
+function getMilestoneTitle(event: TimelineEvent, sources: EntrySources): string {
+  if (isWrittenNote(event)) return event.title;
+  const { title, lines } = resolveTimelineEntry(event, sources);
+  return joinParts([title, lines[0]], ': ');
+}
+
+function createEventMilestone(event: TimelineEvent, sources: EntrySources): Milestone {
+  return {
+    key: event.id,
+    title: getMilestoneTitle(event, sources),
+    localDate: event.localDate,
+    datePrecision: event.datePrecision,
+    lifeStage: event.lifeStage,
+    eventId: event.id,
+    course: null,
+    isFlagged: event.flagged,
+    priority: getEventPriority(event),
+  };
+}
+
+function listCourseMilestones(
+  medication: Medication,
+  events: RecordCollections['events']
+): Milestone[] {
+  return listMedicationCourses(medication).map(course => {
+    const startEvent = eventsAdapter
+      .listOnDate(events, course.startDate)
+      .find(({ refId }) => refId === medication.id);
+    return {
+      key: `${medication.id} ${course.startDate}`,
+      title: medication.name,
+      localDate: course.startDate,
+      datePrecision: 'day',
+      lifeStage: null,
+      eventId: startEvent?.id,
+      course,
+      isFlagged: startEvent?.flagged ?? false,
+      priority: PRIORITIES.course,
+    };
+  });
+}
+
+/** Lists the milestones newest first. A course stands for the event that starts it. */
+export function listMilestones(
+  events: RecordCollections['events'],
+  sources: EntrySources
+): Milestone[] {
+  const courses = sources.medications.flatMap(medication =>
+    listCourseMilestones(medication, events)
+  );
+  const courseEventIds = new Set(courses.map(({ eventId }) => eventId));
+  return listMilestoneEvents(events)
+    .filter(({ id }) => !courseEventIds.has(id))
+    .map(event => createEventMilestone(event, sources))
+    .concat(courses)
+    .sort((left, right) => compareStrings(left.localDate, right.localDate))
+    .reverse();
+}
+
+/** Keeps the `limit` milestones with the highest priority, in their original order. */
+export function limitMilestones(milestones: readonly Milestone[], limit: number): Milestone[] {
+  const topMilestones = new Set(
+    [...milestones].sort((left, right) => right.priority - left.priority).slice(0, limit)
+  );
+  return milestones.filter(milestone => topMilestones.has(milestone));
+}

@@ -1,0 +1,47 @@
+import {
+  toDelete,
+  toInsert,
+  toUpdate,
+  type ChangeContext,
+  type RecordChanges,
+} from '../records/recordChanges';
+
+import { planEventDeletion } from './eventDeletion';
+import { listImportedSamples } from './eventSubject';
+import type { EntrySources } from './timelineEntry';
+import {
+  createTimelineEvent,
+  getEventInstant,
+  type TimelineEvent,
+  type TimelineEventFields,
+} from './timelineEvent';
+
+export type EditableEventFields = Omit<TimelineEventFields, 'kind' | 'date' | 'refId'>;
+
+/** Inserts a note, or updates `existingEvent`, which keeps its time unless its date changes. */
+export function planEventSave(
+  existingEvent: TimelineEvent | undefined,
+  fields: EditableEventFields,
+  context: ChangeContext
+): RecordChanges {
+  if (!existingEvent)
+    return { events: [toInsert(createTimelineEvent({ kind: 'note', ...fields }, context))] };
+
+  const date =
+    fields.localDate === existingEvent.localDate
+      ? existingEvent.date
+      : getEventInstant(fields.localDate, context.now);
+  return { events: [toUpdate(existingEvent, { ...fields, date }, context.now)] };
+}
+
+/** Deletes `event` and the imported samples of its day. Measurements that she typed remain. */
+export function planImportedDayDeletion(
+  sources: EntrySources,
+  event: TimelineEvent,
+  now: Date
+): RecordChanges {
+  return {
+    samples: listImportedSamples(sources.samples, event.localDate).map(toDelete),
+    ...planEventDeletion([event], sources.appointments, now),
+  };
+}

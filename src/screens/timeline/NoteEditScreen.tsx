@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type React from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Card, FormField, FormScreen, FormTextField } from '@/components/common';
+import { ApproximateDateField } from '@/components/timeline/ApproximateDateField';
+import { FlagSwitch } from '@/components/timeline/FlagSwitch';
+import { NoteLifeStageField } from '@/components/timeline/NoteLifeStageField';
+import { TagsField } from '@/components/timeline/TagsField';
+import { createNoteFormSchema, getNoteFormValues } from '@/domain/timeline/noteForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useEditedEvent } from '@/hooks/useEditedEvent';
+import type { AppScreenProps } from '@/navigation/types';
+import { selectTags } from '@/store/selectors/timelineSelectors';
+import { saveEvent } from '@/store/thunks/timelineThunks';
+
+const NoteEditScreen: React.FC<AppScreenProps<'NoteEdit'>> = ({ route }) => {
+  const dispatch = useAppDispatch();
+  const knownTags = useAppSelector(selectTags);
+  const { event, today, maximumDate } = useEditedEvent(route.params?.eventId);
+  const form = useForm({
+    resolver: zodResolver(createNoteFormSchema(maximumDate, knownTags)),
+    defaultValues: getNoteFormValues(event, route.params?.date ?? today),
+  });
+  const { control } = form;
+  // An imported event finds its samples by date.
+  const isDateEditable = event?.kind !== 'imported';
+
+  return (
+    <FormScreen
+      title={event ? 'Edit entry' : 'New note'}
+      form={form}
+      onSubmit={fields => dispatch(saveEvent(fields, event))}
+    >
+      <Card>
+        <FormTextField control={control} name="title" label="Title" />
+        <FormTextField control={control} name="body" label="Text" multiline />
+      </Card>
+      {isDateEditable && (
+        <FormField control={control} name="date">
+          {field => <ApproximateDateField {...field} title="When?" maximumDate={maximumDate} />}
+        </FormField>
+      )}
+      <Card>
+        <NoteLifeStageField control={control} />
+        <FormField control={control} name="tags">
+          {field => <TagsField {...field} knownTags={knownTags} />}
+        </FormField>
+      </Card>
+      <FormField control={control} name="flagged">
+        {({ value, onChange }) => <FlagSwitch value={value} onChange={onChange} />}
+      </FormField>
+    </FormScreen>
+  );
+};
+
+export default NoteEditScreen;
