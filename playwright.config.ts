@@ -1,19 +1,12 @@
 import { env } from 'node:process';
 
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from './scripts/findChromium';
 import type { PreviewOptions } from './tests/support/preview';
 
-const { CHROMIUM_PATH, PREVIEW_PORT }: NodeJS.Dict<string> = env;
+const { PREVIEW_PORT }: NodeJS.Dict<string> = env;
 const port = Number(PREVIEW_PORT ?? 8082);
-
-/** Without a match, Playwright uses the browser from `npx playwright install chromium`. */
-const executablePath =
-  CHROMIUM_PATH ??
-  which.sync('chromium', { nothrow: true }) ??
-  which.sync('chromium-browser', { nothrow: true }) ??
-  undefined;
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -30,7 +23,7 @@ export default defineConfig<PreviewOptions>({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
