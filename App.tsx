@@ -5,23 +5,18 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLock } from '@/components/app/AppLock';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { NoticeAnnouncer } from '@/components/app/NoticeAnnouncer';
 import { StoreGate } from '@/components/app/StoreGate';
 import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useReducedMotion';
 import { ServicesContext } from '@/hooks/useServices';
 import RootNavigator from '@/navigation/RootNavigator';
-import type { Services } from '@/services/Services';
-import type { StoreLoader } from '@/store/storeLoader';
+import type { Runtime } from '@/store/startRuntime';
 import { COLORS } from '@/theme';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
-interface AppProps {
-  services: Services;
-  loadStore: StoreLoader;
-}
-
-const App: React.FC<AppProps> = ({ services, loadStore }) => {
+const App: React.FC<Runtime> = ({ services, loadStore }) => {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isMotionReduced = useSystemReducedMotion();
 
@@ -34,9 +29,11 @@ const App: React.FC<AppProps> = ({ services, loadStore }) => {
           <ReducedMotionContext value={isMotionReduced}>
             <StoreGate loadStore={loadStore}>
               <NoticeAnnouncer />
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
+              <AppLock services={services}>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </AppLock>
             </StoreGate>
           </ReducedMotionContext>
         </ServicesContext>

@@ -38,6 +38,7 @@ export const ScreenNotices: React.FC = () => {
         <Button
           variant="text"
           label="Undo"
+          accessibilityLabel={`Undo: ${toast.message}`}
           onPress={() => void dispatch(saveChanges(undoChanges, { message: 'Undone' }))}
         />
       )}

@@ -1,4 +1,5 @@
 import type React from 'react';
+import { useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +7,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { COLORS, GUTTER, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
+import { Coverable, CoverContext } from './Coverable';
 import { IconButton } from './IconButton';
 
 interface BottomSheetProps extends React.PropsWithChildren {
@@ -17,6 +19,11 @@ interface BottomSheetProps extends React.PropsWithChildren {
 export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isCovered = useContext(CoverContext) !== null;
+
+  const handleBackPress = () => {
+    if (!isCovered) onClose();
+  };
 
   return (
     <Modal
@@ -24,29 +31,34 @@ export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, childr
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={handleBackPress}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
-        />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading">
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+      <Coverable>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            onPress={onClose}
+            style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+          />
+          <View style={styles.sheet} onAccessibilityEscape={onClose}>
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.lg },
+              ]}
+            >
+              {children}
+            </ScrollView>
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 };

@@ -9,6 +9,7 @@ import { Card } from './Card';
 
 interface MetricCardProps {
   label: string;
+  /** A figure, or words in its place, which are set smaller. */
   value: string;
   unit?: string;
   /** What the figure rests on, such as "24 days logged". */
@@ -19,7 +20,7 @@ export const MetricCard: React.FC<MetricCardProps> = ({ label, value, unit, capt
   <Card style={[styles.card, useIsLargeText() && styles.fullWidth]}>
     <View accessible>
       <AppText variant="caption">{label}</AppText>
-      <AppText variant="metric">
+      <AppText variant={/\d/.test(value) ? 'metric' : 'heading'}>
         {value}
         {unit ? <AppText variant="strongLabel" tone="secondary">{` ${unit}`}</AppText> : null}
       </AppText>

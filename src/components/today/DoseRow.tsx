@@ -12,9 +12,11 @@ import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordDose } from '@/hooks/useRecordDose';
 import { selectMedicationById } from '@/store/selectors/recordSelectors';
+import { selectToday } from '@/store/selectors/sessionSelectors';
 import { selectLogOfDose } from '@/store/selectors/todaySelectors';
 import { undoDose } from '@/store/thunks/doseThunks';
 import { COLORS, SPACING } from '@/theme';
+import { joinParts } from '@/utils/text';
 
 interface DoseRowProps {
   dose: ScheduledDose;
@@ -35,11 +37,15 @@ export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
   const formatter = useDateFormatter();
   const recordDose = useRecordDose();
   const medication = useAppSelector(state => selectMedicationById(state, dose.medicationId));
+  const today = useAppSelector(selectToday);
   const log = useAppSelector(state => selectLogOfDose(state, dose));
 
   if (!medication) return null;
   const slot = { medicationIds: [medication.id], date: dose.date, time: dose.time };
-  const doseLabel = `${medication.name} at ${formatter.formatTime(dose.time)}`;
+  const doseLabel = joinParts(
+    [medication.name, dose.date !== today && 'yesterday', `at ${formatter.formatTime(dose.time)}`],
+    ' '
+  );
   const isAnswered = isDoseAnswered(log);
 
   return (

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
@@ -61,7 +61,8 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Returns `toDate` minus `fromDate` in calendar days; negative when `toDate` is earlier. */
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
-  return differenceInCalendarDays(toLocalNoon(toDate), toLocalNoon(fromDate));
+  // A date-only ISO string parses as UTC, where every day has the same length.
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
 /** Returns the weekday of `date`, with 0 for Sunday. */

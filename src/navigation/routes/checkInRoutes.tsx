@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/domain/time/localDate';
 import DailyCheckInScreen from '@/screens/today/DailyCheckInScreen';
+import ProductCheckInScreen from '@/screens/today/ProductCheckInScreen';
 
 import { Stack } from '../Stack';
 
@@ -11,5 +12,6 @@ export interface CheckInParamList {
 export const checkInRoutes = (
   <Stack.Group>
     <Stack.Screen name="DailyCheckIn" component={DailyCheckInScreen} />
+    <Stack.Screen name="ProductCheckIn" component={ProductCheckInScreen} />
   </Stack.Group>
 );

@@ -74,7 +74,13 @@ export function markMissedDoses(): AppThunk<Promise<void>> {
     const { device, medications, doseLogs } = getState();
     const previousCutoffAt = device.missedDoseCutoffAt;
     const cutoffAt = getMissedDoseCutoff(context.now);
-    if (previousCutoffAt === null || cutoffAt <= previousCutoffAt) return;
+    if (previousCutoffAt === null) return;
+    if (cutoffAt <= previousCutoffAt) {
+      // A cutoff in the future comes from a wrong clock and would suspend every later scan.
+      const now = context.now.toISOString();
+      if (previousCutoffAt > now) dispatch(missedDoseCutoffMoved(now));
+      return;
+    }
 
     const range = {
       fromDate: toLocalDate(new Date(previousCutoffAt)),
