@@ -26,3 +26,17 @@ test('Today and the check-ins', async ({ preview }) => {
   await preview.getText('Checked in today').waitFor();
   await captureScreen(preview, 'today-checked-in');
 });
+
+test('as-needed doses and the product check-in', async ({ preview }) => {
+  await preview.openApp({ scenario: 'endometriosis' });
+  await captureScreen(preview, 'today-as-needed');
+  await preview.pressButton('Product check-in');
+  await preview.pressButton('Save');
+  await captureScreen(preview, 'product-check-in-error');
+  await preview.pressButton(/^Medication or product/);
+  await captureScreen(preview, 'product-check-in-options');
+  await preview.pressRadio('Naproxen');
+  await preview.pressRadio('Benefit 6 of 10');
+  await preview.pressCheckbox('Heartburn');
+  await captureScreen(preview, 'product-check-in-full');
+});

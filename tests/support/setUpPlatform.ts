@@ -13,6 +13,12 @@ jest.mock(
 // The preset reports version 1000.0.0, which makes the stack navigator use a deprecated API.
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
 
+// After each tab change the navigator detaches the previous tab from a real timer, outside `act`.
+const logError = console.error;
+console.error = (...args: unknown[]) => {
+  if (args[1] !== 'BottomTabView') logError(...args);
+};
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
