@@ -102,6 +102,7 @@ export function createFakeReminderScheduler(clock: Clock): FakeReminderScheduler
 
   const scheduler: FakeReminderScheduler = {
     followsWallClock: false,
+    opensAppOnAction: false,
     access: {
       isAuthorized: false,
       isChannelBlocked: false,

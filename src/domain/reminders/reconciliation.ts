@@ -97,7 +97,7 @@ export function planReconciliation(
 
   return {
     notificationsToCancel: pending.filter(({ id }) => !retainedIds.has(id)),
-    notificationsToDismiss: displayed.filter(({ reminder }) => reminder && isAnswered(reminder)),
+    notificationsToDismiss: displayed.filter(({ reminder }) => !sources.remindersEnabled || (reminder !== null && isAnswered(reminder))),
     remindersToSchedule: plan.filter(reminder => !isPendingAndImminent(reminder)),
   };
 }

@@ -24,6 +24,8 @@ export type NotificationEvent =
 export interface ReminderScheduler {
   /** True where triggers are calendar fields (iOS), false where they are instants (Android). */
   followsWallClock: boolean;
+  /** Whether Taken, Skipped and Snooze bring the app to the foreground. */
+  opensAppOnAction: boolean;
   /** Registers the Android channel and the iOS actions. Idempotent; call it before scheduling. */
   configureNotifications: () => Promise<void>;
   getAccess: () => Promise<NotificationAccess>;

@@ -118,6 +118,7 @@ function toNotificationEvent({ type, detail }: Event): NotificationEvent | null 
 export function createNotifeeScheduler(): ReminderScheduler {
   return {
     followsWallClock: Platform.OS === 'ios',
+    opensAppOnAction: Platform.OS === 'ios',
     configureNotifications,
     getAccess,
     openSystemSettings,

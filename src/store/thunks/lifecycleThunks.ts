@@ -22,7 +22,7 @@ export function handleAppOpen(): AppThunk<Promise<void>> {
     dispatch(clockTicked(clock.getNow()));
     if (getState().session.isTransactionRunning) return;
 
-    dispatch(recordTimeZone());
+    await dispatch(recordTimeZone());
     if (dispatch(detectStaleTimeZone())) return dispatch(reloadIfSafe());
 
     await Promise.all([dispatch(applyDeferredResponses()), dispatch(markMissedDoses())]);

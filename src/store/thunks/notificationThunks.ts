@@ -8,6 +8,7 @@ import {
   type NotificationResponse,
 } from '../slices/remindersSlice';
 import { notificationDelivered, notificationPressed } from '../slices/reminderStatusSlice';
+import { toastDismissed } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 
 import { recordDose } from './doseThunks';
@@ -45,7 +46,7 @@ export function applyDeferredResponses(): AppThunk<Promise<void>> {
 
 /** Resolves to false when `event` carries an answer that could not be stored. */
 export function applyNotificationEvent(event: NotificationEvent): SaveThunk {
-  return async (dispatch, _getState, { clock }) => {
+  return async (dispatch, _getState, { clock, reminderScheduler }) => {
     const now = clock.getNow().toISOString();
     switch (event.type) {
       case 'pressed':
@@ -54,10 +55,13 @@ export function applyNotificationEvent(event: NotificationEvent): SaveThunk {
       case 'delivered':
         dispatch(notificationDelivered({ id: event.reminder.id, deliveredAt: now }));
         return true;
-      case 'actionPressed':
-        return dispatch(
-          applyResponse({ reminder: event.reminder, action: event.action, respondedAt: now })
-        );
+      case 'actionPressed': {
+        const { reminder, action } = event;
+        const isSaved = await dispatch(applyResponse({ reminder, action, respondedAt: now }));
+        // Shown at the next open, hours later, the toast would seem to be about another dose.
+        if (!reminderScheduler.opensAppOnAction) dispatch(toastDismissed());
+        return isSaved;
+      }
     }
   };
 }

@@ -41,6 +41,7 @@ export function snoozeDoses(doses: readonly ScheduledDose[]): SaveThunk {
 export function sendTestReminder(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     await dispatch(requestPermissionOnce());
+    await dispatch(commitState());
     const fireAt = addSeconds(clock.getNow(), TEST_REMINDER_DELAY_SECONDS).toISOString();
     dispatch(testReminderRequested(fireAt));
     await dispatch(reconcileReminders());

@@ -20,8 +20,8 @@ export function detectStaleTimeZone(): AppThunk<boolean> {
 }
 
 /** Stores the system's zone. A change shows the notice on Today when she takes any medication. */
-export function recordTimeZone(): AppThunk {
-  return (dispatch, getState, { systemSettings }) => {
+export function recordTimeZone(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { systemSettings }) => {
     const { reminders, reminderStatus, medications, session } = getState();
     const timeZone = systemSettings.getTimeZone();
     if (timeZone === null || timeZone === reminders.lastTimeZone) return;
@@ -31,6 +31,7 @@ export function recordTimeZone(): AppThunk {
       timeZone !== previousTimeZone &&
       medications.some(medication => isMedicationActive(medication, session.today));
     dispatch(timeZoneRecorded({ timeZone, showsNotice }));
+    await dispatch(commitState());
   };
 }
 
