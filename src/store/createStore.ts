@@ -4,7 +4,7 @@ import { persistReducer, persistStore, type PersistConfig, type Persistor } from
 import type { Services } from '@/services/Services';
 
 import { registerListeners } from './listeners/registerListeners';
-import { MONTHLY_SLICE_NAMES, SINGLE_PARTITION_SLICE_NAMES } from './persistedState';
+import { PERSISTED_SLICE_NAMES } from './persistedState';
 import { loadSnapshot } from './persistence/loadSnapshot';
 import { createStorageEngine } from './persistence/storageEngine';
 import rootReducer, { getInitialState, type RootState } from './rootReducer';
@@ -29,13 +29,15 @@ export async function createStore(services: Services): Promise<AppStore> {
         void persistor.flush();
         return engine.commitStagedState();
       },
+      rewriteStorage: engine.rewriteStorage,
+      openTransactions: new Set(),
     },
   };
 
   const persistConfig: PersistConfig<RootState> & { deserialize: false } = {
     key: 'root',
     storage: engine,
-    whitelist: [...MONTHLY_SLICE_NAMES, ...SINGLE_PARTITION_SLICE_NAMES],
+    whitelist: PERSISTED_SLICE_NAMES,
     serialize: false,
     deserialize: false,
     timeout: 0,

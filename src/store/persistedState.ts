@@ -16,14 +16,17 @@ export interface PersistedState extends RecordCollections {
 }
 
 export const MONTHLY_SLICE_NAMES = ['checkIns', 'doseLogs', 'events', 'samples'] as const;
+export const LIST_SLICE_NAMES = ['medications', 'appointments', 'experiments'] as const;
+/** These describe this device and stay out of backups. */
+export const DEVICE_SLICE_NAMES = ['device', 'reminders', 'entitlement', 'backupStatus'] as const;
+export const OBJECT_SLICE_NAMES = ['settings', ...DEVICE_SLICE_NAMES] as const;
 
-export const SINGLE_PARTITION_SLICE_NAMES = [
-  'medications',
-  'appointments',
-  'experiments',
-  'settings',
-  'device',
-  'reminders',
-  'entitlement',
-  'backupStatus',
-] as const;
+export const SINGLE_PARTITION_SLICE_NAMES = [...LIST_SLICE_NAMES, ...OBJECT_SLICE_NAMES];
+export const PERSISTED_SLICE_NAMES = [...MONTHLY_SLICE_NAMES, ...SINGLE_PARTITION_SLICE_NAMES];
+
+export function pickSlices(
+  state: PersistedState,
+  sliceNames: readonly (keyof PersistedState)[]
+): Partial<PersistedState> {
+  return Object.fromEntries(sliceNames.map(name => [name, state[name]]));
+}

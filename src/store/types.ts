@@ -6,13 +6,18 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type { RecordChanges } from '@/domain/records/recordChanges';
 import type { Services } from '@/services/Services';
 
 import type { RootState } from './rootReducer';
 
-export interface Persistence {
+interface Persistence {
   /** Resolves once the current state is durable, and rejects when the write fails. */
   commitPendingWrites: () => Promise<void>;
+  /** Erases the storage and writes the committed state again. A kill in between loses that state. */
+  rewriteStorage: () => Promise<void>;
+  /** For each running transaction, the record changes saved since it began. */
+  openTransactions: Set<RecordChanges[]>;
 }
 
 export interface ThunkExtra extends Services {

@@ -2,8 +2,11 @@ import type React from 'react';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
-import { EmptyState, Screen } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
+import NewerVersionScreen from '@/screens/recovery/NewerVersionScreen';
+import RecoveryScreen from '@/screens/recovery/RecoveryScreen';
+import type { PersistedState } from '@/store/persistedState';
+import { isNewerVersionError } from '@/store/persistence/StorageError';
 import type { StoreLoader } from '@/store/storeLoader';
 import type { AppStore } from '@/store/types';
 
@@ -29,16 +32,16 @@ export const StoreGate: React.FC<StoreGateProps> = ({ loadStore, children }) => 
     }
   }, [appLifecycle, loadStore, result]);
 
+  const handleRetry = () => setResult(null);
+
+  const handleRestore = async (restoredState: PersistedState) => {
+    const store = await loadStore(restoredState).catch(() => null);
+    if (store) setResult({ store });
+    return store !== null;
+  };
+
   if (!result) return null;
   if ('store' in result) return <Provider store={result.store}>{children}</Provider>;
-  return (
-    <Screen variant="root" title="Perennial">
-      <EmptyState
-        icon="warning-outline"
-        title="Your records could not be opened"
-        hint="Nothing has been changed."
-        action={{ label: 'Try again', onPress: () => setResult(null) }}
-      />
-    </Screen>
-  );
+  if (isNewerVersionError(result.error)) return <NewerVersionScreen onRetry={handleRetry} />;
+  return <RecoveryScreen onRetry={handleRetry} onRestore={handleRestore} />;
 };

@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { forEachItem, runTask } from '@/utils/slicedTask';
+
 import { READ_CHUNK_BYTES, type FileService, type PickedFile } from './FileService';
 import { deleteFileIfPresent, prepareExportFile, removeTemporaryFiles } from './temporaryFiles';
 
@@ -32,7 +34,8 @@ export const deviceFileService: FileService = {
   async shareFile({ name, mimeType, parts }) {
     const file = prepareExportFile(name);
     file.create();
-    for (const part of parts) file.write(part, { append: true });
+    // `write` is synchronous, and a lifetime's backup has thousands of parts.
+    await runTask(forEachItem(parts, part => file.write(part, { append: true })));
     await shareAsync(file.uri, { mimeType });
   },
 

@@ -1,4 +1,4 @@
-export type StorageErrorCode = 'damaged' | 'newer_version';
+type StorageErrorCode = 'damaged' | 'newer_version';
 
 /** Messages name keys and versions only: stored values are health data. */
 export class StorageError extends Error {
@@ -9,4 +9,17 @@ export class StorageError extends Error {
     this.name = 'StorageError';
     this.code = code;
   }
+}
+
+export function assertSupportedVersion(version: number, supportedVersion: number): void {
+  if (version > supportedVersion) {
+    throw new StorageError(
+      'newer_version',
+      `schemaVersion ${version} exceeds supported version ${supportedVersion}`
+    );
+  }
+}
+
+export function isNewerVersionError(error: unknown): boolean {
+  return error instanceof StorageError && error.code === 'newer_version';
 }

@@ -1,98 +1,97 @@
-import { SCHEMA_VERSION } from '@/domain/settings/settings';
+import {
+  getLatestVersion,
+  migrateData,
+  MIGRATIONS,
+  type Migration,
+} from '@/domain/migrations/migrations';
+import { toRecordArrays, toRecordCollections, type RecordArrays } from '@/domain/records/records';
+import type { Settings } from '@/domain/settings/settings';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import type { PersistedState } from '../persistedState';
 
-import { padValue } from './chunks';
-import { listChunkKeys, MANIFEST_KEY, PARTITION_KEY_PREFIX, type Manifest } from './manifest';
-import { assembleState } from './partitions';
+import {
+  isChunkKey,
+  listChunkKeys,
+  MANIFEST_KEY,
+  readManifest,
+  writeManifest,
+  type Manifest,
+} from './manifest';
+import { assembleState, listPartitions } from './partitions';
 import { StorageError } from './StorageError';
-
-/** The cost of `multiGet` is quadratic in the number of keys. */
-const READ_BATCH_SIZE = 100;
+import { parseChunks, readValues } from './storedJson';
 
 export interface StorageSnapshot {
   state: PersistedState;
   manifest: Manifest;
-  /** Partition keys that `manifest` does not list, left by an interrupted commit. */
+  /** Chunk keys that `manifest` does not list, left by an interrupted commit. */
   obsoleteKeys: string[];
+  /** Partitions whose stored value differs from `state`. The first commit rewrites them. */
+  stalePartitions: string[];
 }
 
-/** Replaces the parser's error, whose message quotes the stored text. */
-function parseStoredJson(name: string, json: string): unknown {
-  try {
-    return JSON.parse(json);
-  } catch {
-    throw new StorageError('damaged', `${name} is not valid JSON`);
-  }
+/** Migrates in memory. The stored data keeps its version until the first commit replaces it whole. */
+function migrateSnapshot(
+  snapshot: StorageSnapshot,
+  migrations: readonly Migration[]
+): StorageSnapshot {
+  const { manifest } = snapshot;
+  const data = { ...toRecordArrays(snapshot.state), settings: snapshot.state.settings };
+  const { settings, ...records } = migrateData(data, manifest.schemaVersion, migrations);
+  const state = {
+    ...snapshot.state,
+    ...toRecordCollections(records as RecordArrays),
+    settings: settings as Settings,
+  };
+  return {
+    ...snapshot,
+    state,
+    manifest: { ...manifest, schemaVersion: getLatestVersion(migrations) },
+    stalePartitions: [...Object.keys(manifest.partitions), ...listPartitions(state)],
+  };
 }
 
-async function readValues(
+async function loadManifest(
   storage: KeyValueStorage,
-  keys: readonly string[]
-): Promise<Map<string, string>> {
-  const valuesByKey = new Map<string, string>();
-  for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-    for (const [key, value] of await storage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))) {
-      if (value === null) throw new StorageError('damaged', `key ${key} has no value`);
-      valuesByKey.set(key, value);
-    }
+  storedKeys: readonly string[],
+  schemaVersion: number
+): Promise<Manifest> {
+  if (storedKeys.includes(MANIFEST_KEY)) return readManifest(storage, schemaVersion);
+  if (storedKeys.some(isChunkKey)) {
+    throw new StorageError('damaged', `chunk keys exist without ${MANIFEST_KEY}`);
   }
-  return valuesByKey;
-}
-
-async function readManifest(storage: KeyValueStorage): Promise<Manifest> {
-  const valuesByKey = await readValues(storage, [MANIFEST_KEY]);
-  const manifest = parseStoredJson(MANIFEST_KEY, valuesByKey.get(MANIFEST_KEY) ?? '') as Manifest;
-  if (manifest.schemaVersion > SCHEMA_VERSION) {
-    throw new StorageError(
-      'newer_version',
-      `schemaVersion ${manifest.schemaVersion} exceeds supported version ${SCHEMA_VERSION}`
-    );
-  }
+  // Written at first launch, so that chunk keys without a manifest always mean damage.
+  const manifest = { schemaVersion, generation: 0, partitions: {} };
+  await writeManifest(storage, manifest);
   return manifest;
 }
 
-/** Written at first launch, so that partition keys without a manifest always mean damage. */
-async function writeEmptyManifest(storage: KeyValueStorage): Promise<Manifest> {
-  const manifest: Manifest = { schemaVersion: SCHEMA_VERSION, generation: 0, partitions: {} };
-  await storage.multiSet([[MANIFEST_KEY, padValue(JSON.stringify(manifest))]]);
-  return manifest;
-}
-
-/** Reads and parses the whole stored state. Rejects, without writing, when any part is unreadable. */
+/** Reads and migrates the whole stored state. Rejects, without writing, when any part is unreadable. */
 export async function loadSnapshot(
   storage: KeyValueStorage,
-  initialState: PersistedState
+  initialState: PersistedState,
+  migrations = MIGRATIONS
 ): Promise<StorageSnapshot> {
+  const schemaVersion = getLatestVersion(migrations);
   const storedKeys = await storage.getAllKeys();
-  const partitionKeys = storedKeys.filter(key => key.startsWith(PARTITION_KEY_PREFIX));
-  const hasManifest = storedKeys.includes(MANIFEST_KEY);
-  if (!hasManifest && partitionKeys.length > 0) {
-    throw new StorageError(
-      'damaged',
-      `${partitionKeys.length} partition keys exist without ${MANIFEST_KEY}`
-    );
-  }
-
-  const manifest = await (hasManifest ? readManifest(storage) : writeEmptyManifest(storage));
-  const partitions = Object.keys(manifest.partitions).map(name => ({
+  const manifest = await loadManifest(storage, storedKeys, schemaVersion);
+  const partitions = Object.entries(manifest.partitions).map(([name, location]) => ({
     name,
-    keys: listChunkKeys(manifest, name),
+    keys: listChunkKeys(name, location),
   }));
   const chunksByKey = await readValues(
     storage,
     partitions.flatMap(({ keys }) => keys)
   );
   const valuesByPartition = new Map(
-    partitions.map(({ name, keys }) => [
-      name,
-      parseStoredJson(name, keys.map(key => chunksByKey.get(key)).join('')),
-    ])
+    partitions.map(({ name, keys }) => [name, parseChunks(keys, chunksByKey)])
   );
-  return {
+  const snapshot = {
     state: assembleState(initialState, valuesByPartition),
     manifest,
-    obsoleteKeys: partitionKeys.filter(key => !chunksByKey.has(key)),
+    obsoleteKeys: storedKeys.filter(key => isChunkKey(key) && !chunksByKey.has(key)),
+    stalePartitions: [],
   };
+  return manifest.schemaVersion < schemaVersion ? migrateSnapshot(snapshot, migrations) : snapshot;
 }

@@ -1,8 +1,15 @@
+import { isJsonObject } from '@/utils/json';
+
 import {
+  LIST_SLICE_NAMES,
   MONTHLY_SLICE_NAMES,
+  OBJECT_SLICE_NAMES,
+  pickSlices,
   SINGLE_PARTITION_SLICE_NAMES,
   type PersistedState,
 } from '../persistedState';
+
+import { StorageError } from './StorageError';
 
 // A partition is the unit of writing: a whole slice ("settings") or one month of a monthly slice
 // ("doseLogs/2027-01").
@@ -11,7 +18,7 @@ type MonthlySliceName = (typeof MONTHLY_SLICE_NAMES)[number];
 type PartitionPath =
   [sliceName: MonthlySliceName, monthKey: string] | [sliceName: keyof PersistedState];
 
-function parsePartitionName(partitionName: string): PartitionPath {
+export function parsePartitionName(partitionName: string): PartitionPath {
   return partitionName.split('/') as PartitionPath;
 }
 
@@ -19,6 +26,15 @@ function parsePartitionName(partitionName: string): PartitionPath {
 export function getPartitionValue(state: PersistedState, partitionName: string): unknown {
   const path = parsePartitionName(partitionName);
   return path.length === 2 ? state[path[0]].byMonth[path[1]] : state[path[0]];
+}
+
+export function listPartitions(state: PersistedState): string[] {
+  return [
+    ...SINGLE_PARTITION_SLICE_NAMES,
+    ...MONTHLY_SLICE_NAMES.flatMap(sliceName =>
+      Object.keys(state[sliceName].byMonth).map(monthKey => `${sliceName}/${monthKey}`)
+    ),
+  ];
 }
 
 /** Lists the partitions that were added, changed or removed, comparing by reference. */
@@ -44,26 +60,36 @@ export function listChangedPartitions(
   return partitionNames;
 }
 
-/** Builds the state from parsed partitions. A slice that was never written keeps its initial value. */
+function isOneOf<Name extends string>(names: readonly Name[], name: string): name is Name {
+  return names.some(other => other === name);
+}
+
+/**
+ * Builds the state from parsed partitions. A slice or field that was never written keeps its
+ * initial value. Throws when a partition has an unknown name or a value of the wrong type.
+ */
 export function assembleState(
   initialState: PersistedState,
   valuesByPartition: ReadonlyMap<string, unknown>
 ): PersistedState {
-  const monthsBySlice: Record<MonthlySliceName, Record<string, unknown>> = {
-    checkIns: {},
-    doseLogs: {},
-    events: {},
-    samples: {},
+  const slices: Record<string, unknown> = pickSlices(initialState, SINGLE_PARTITION_SLICE_NAMES);
+  const monthlySlices: Record<MonthlySliceName, { byMonth: Record<string, unknown> }> = {
+    checkIns: { byMonth: {} },
+    doseLogs: { byMonth: {} },
+    events: { byMonth: {} },
+    samples: { byMonth: {} },
   };
-  valuesByPartition.forEach((value, partitionName) => {
-    const path = parsePartitionName(partitionName);
-    if (path.length === 2) monthsBySlice[path[0]][path[1]] = value;
+  valuesByPartition.forEach((value, name) => {
+    const [sliceName, monthKey] = parsePartitionName(name);
+    if (isOneOf(MONTHLY_SLICE_NAMES, sliceName) && monthKey && Array.isArray(value)) {
+      monthlySlices[sliceName].byMonth[monthKey] = value;
+    } else if (isOneOf(LIST_SLICE_NAMES, name) && Array.isArray(value)) {
+      slices[name] = value;
+    } else if (isOneOf(OBJECT_SLICE_NAMES, name) && isJsonObject(value)) {
+      slices[name] = { ...initialState[name], ...value };
+    } else {
+      throw new StorageError('damaged', `partition ${name} has an unknown name or an invalid type`);
+    }
   });
-  return Object.fromEntries([
-    ...SINGLE_PARTITION_SLICE_NAMES.map(name => [
-      name,
-      valuesByPartition.get(name) ?? initialState[name],
-    ]),
-    ...MONTHLY_SLICE_NAMES.map(name => [name, { byMonth: monthsBySlice[name] }]),
-  ]) as PersistedState;
+  return { ...slices, ...monthlySlices } as PersistedState;
 }

@@ -11,6 +11,8 @@ import { createStateWriter } from './stateWriter';
 interface StorageEngine extends Storage {
   /** Writes the state last passed to `setItem`, and rejects when that fails. */
   commitStagedState: () => Promise<void>;
+  /** Erases the storage, then writes the state last passed to `setItem`. */
+  rewriteStorage: () => Promise<void>;
 }
 
 /** Creates the redux-persist engine. It takes and returns unserialised state. */
@@ -19,12 +21,24 @@ export function createStorageEngine(
   snapshot: StorageSnapshot,
   onWriteSettled: (hasFailed: boolean) => void
 ): StorageEngine {
-  const writeState = createStateWriter(storage, snapshot);
+  const { writeState, eraseStorage } = createStateWriter(storage, snapshot);
   let stagedState = snapshot.state;
+  let isEraseRequested = false;
+
+  async function writeStagedState(): Promise<void> {
+    // A failed erase is not retried: by then the storage could hold new records.
+    const isErasing = isEraseRequested;
+    isEraseRequested = false;
+    try {
+      if (isErasing) await eraseStorage();
+    } finally {
+      await writeState(stagedState);
+    }
+  }
 
   const commitStagedState = createSerialRunner(async () => {
     try {
-      await writeState(stagedState);
+      await writeStagedState();
     } catch (error) {
       onWriteSettled(true);
       throw error;
@@ -34,6 +48,10 @@ export function createStorageEngine(
 
   return {
     commitStagedState,
+    rewriteStorage() {
+      isEraseRequested = true;
+      return commitStagedState();
+    },
     getItem: () => Promise.resolve(stagedState),
     setItem(_key, state: PersistedState) {
       // redux-persist mutates `state` after this call. Failures are reported to `onWriteSettled`.

@@ -2,7 +2,8 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { hasChanges, invertChanges, type RecordChanges } from '@/domain/records/recordChanges';
 
-import { recordsChanged } from '../actions';
+import { recordsChanged, slicesReplaced } from '../actions';
+import { PERSISTED_SLICE_NAMES, pickSlices, type PersistedState } from '../persistedState';
 import { clockTicked, toastShown, transactionToggled } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 
@@ -24,11 +25,12 @@ export function commitState(): SaveThunk {
 }
 
 export function saveChanges(changes: RecordChanges, feedback?: SaveFeedback): SaveThunk {
-  return async (dispatch, _getState, { clock }) => {
+  return async (dispatch, _getState, { clock, persistence }) => {
     if (!hasChanges(changes)) return dispatch(commitState());
 
     dispatch(clockTicked(clock.getNow()));
     dispatch(recordsChanged(changes));
+    for (const concurrentChanges of persistence.openTransactions) concurrentChanges.push(changes);
     const isSaved = await dispatch(commitState());
     if (isSaved && feedback) {
       const undoChanges = feedback.isUndoable ? invertChanges(changes) : undefined;
@@ -38,18 +40,36 @@ export function saveChanges(changes: RecordChanges, feedback?: SaveFeedback): Sa
   };
 }
 
-/** Stores the result of `action` in one commit, or dispatches `rollbackAction` when that fails. */
+/**
+ * Stores the result of `action` in one commit, or dispatches `rollbackAction` when that fails.
+ * An entry saved in the meantime, such as a dose from a notification, survives the rollback.
+ */
 export function runTransaction(action: UnknownAction, rollbackAction: UnknownAction): SaveThunk {
-  return async dispatch => {
+  return async (dispatch, _getState, { persistence: { openTransactions } }) => {
+    const concurrentChanges: RecordChanges[] = [];
     dispatch(transactionToggled(true));
     dispatch(action);
+    openTransactions.add(concurrentChanges);
     const isSaved = await dispatch(commitState());
     if (!isSaved) {
       dispatch(rollbackAction);
+      for (const changes of [...concurrentChanges]) dispatch(recordsChanged(changes));
       // The rejected write may be durable, so the old state is written again.
       await dispatch(commitState());
     }
-    dispatch(transactionToggled(false));
+    openTransactions.delete(concurrentChanges);
+    dispatch(transactionToggled(openTransactions.size > 0));
     return isSaved;
+  };
+}
+
+/** Replaces whole slices in one transaction. */
+export function replaceSlices(slices: Partial<PersistedState>): SaveThunk {
+  return (dispatch, getState) => {
+    const previousSlices = pickSlices(
+      getState(),
+      PERSISTED_SLICE_NAMES.filter(name => name in slices)
+    );
+    return dispatch(runTransaction(slicesReplaced(slices), slicesReplaced(previousSlices)));
   };
 }

@@ -1,0 +1,110 @@
+import type React from 'react';
+import { useState } from 'react';
+
+import { Banner, Button } from '@/components/common';
+import { hasRecords } from '@/domain/backup/backup';
+import type { RestoreMode, RestorePlan } from '@/domain/backup/restorePlan';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+
+import { ExportStatus } from './ExportStatus';
+import { RestoreOptionCard } from './RestoreOptionCard';
+import { useExport, type Exporter } from './useExport';
+
+export interface RestoreActions {
+  /** Exports the records that Replace would remove. */
+  onExport: Exporter;
+  /** Resolves to whether the restored records are durable. */
+  onRestore: (plan: RestorePlan, mode: RestoreMode) => Promise<boolean>;
+}
+
+interface RestoreOptionsProps extends RestoreActions {
+  plan: RestorePlan;
+  onChooseFile: () => void;
+}
+
+const OPTIONS: Record<RestoreMode, { title: string; description: string; label: string }> = {
+  merge: {
+    title: 'Merge with this phone',
+    description:
+      'Keeps your records and settings. Where both have a record, the later edit is kept.',
+    label: 'Merge',
+  },
+  replace: {
+    title: 'Use only the backup',
+    description: 'Your records and settings become those in the backup.',
+    label: 'Replace all',
+  },
+};
+
+const EXPORT_FIRST_LABEL = 'Export first';
+
+export const RestoreOptions: React.FC<RestoreOptionsProps> = ({
+  plan,
+  onChooseFile,
+  onExport,
+  onRestore,
+}) => {
+  const { dialogs } = useServices();
+  const [runExport, exportState] = useExport();
+  const [attempt, setAttempt] = useState<{ mode: RestoreMode; hasFailed: boolean } | null>(null);
+  const hasLocalRecords = hasRecords(plan.localCollections);
+  // The first is the main action. On an empty phone Replace loses nothing and brings her settings.
+  const modes: RestoreMode[] = hasLocalRecords ? ['merge', 'replace'] : ['replace', 'merge'];
+
+  /** Asks again after an export, because the share sheet cannot confirm that she kept the file. */
+  async function confirmReplace(): Promise<boolean> {
+    const answer = await dialogs.showDialog({
+      title: 'Replace everything on this phone?',
+      message: 'Anything that is not in the backup will be removed. This cannot be undone.',
+      cancelLabel: 'Cancel',
+      actions: [
+        ...(hasLocalRecords ? [{ label: EXPORT_FIRST_LABEL }] : []),
+        { label: OPTIONS.replace.label, isDestructive: true },
+      ],
+    });
+    if (answer !== EXPORT_FIRST_LABEL) return answer !== null;
+    return (await runExport(onExport)) && confirmReplace();
+  }
+
+  const [handleRestore, isRestoring] = useAsyncAction(async (mode: RestoreMode) => {
+    setAttempt({ mode, hasFailed: false });
+    if (mode === 'replace' && !(await confirmReplace())) return;
+    setAttempt({ mode, hasFailed: !(await onRestore(plan, mode)) });
+  });
+
+  return (
+    <>
+      {modes.map((mode, index) => (
+        <RestoreOptionCard
+          key={mode}
+          title={OPTIONS[mode].title}
+          description={OPTIONS[mode].description}
+          outcome={plan[mode]}
+        >
+          {mode === 'replace' && <ExportStatus state={exportState} />}
+          {attempt?.mode === mode && attempt.hasFailed && (
+            <Banner
+              variant="error"
+              title="The backup could not be restored"
+              message="Your records are as they were. Check that your phone has free space, then try again."
+            />
+          )}
+          <Button
+            variant={index === 0 ? 'primary' : 'secondary'}
+            label={OPTIONS[mode].label}
+            isBusy={isRestoring && attempt?.mode === mode}
+            isDisabled={isRestoring}
+            onPress={() => handleRestore(mode)}
+          />
+        </RestoreOptionCard>
+      ))}
+      <Button
+        variant="text"
+        label="Choose another file"
+        isDisabled={isRestoring}
+        onPress={onChooseFile}
+      />
+    </>
+  );
+};
