@@ -2,9 +2,10 @@ import { READ_CHUNK_BYTES, type ChunkReader } from '@/services/files/FileService
 
 /** Reads consecutive chunks from a source with random access. */
 export function createSliceReader(
-  readSlice: (startOffset: number, endOffset: number) => Promise<Uint8Array>
+  readSlice: (startOffset: number, endOffset: number) => Promise<Uint8Array>,
+  initialOffset: number
 ): ChunkReader {
-  let endOffset = 0;
+  let endOffset = initialOffset;
   return {
     readChunk() {
       endOffset += READ_CHUNK_BYTES;

@@ -30,8 +30,8 @@ export function createFakeFileService(): FakeFileService {
         name,
         sizeBytes: bytes.length,
         readBytes: () => Promise.resolve(bytes),
-        openReader: () =>
-          createSliceReader((start, end) => Promise.resolve(bytes.slice(start, end))),
+        openReader: offset =>
+          createSliceReader((start, end) => Promise.resolve(bytes.slice(start, end)), offset),
         deleteCopy: () => void temporaryFileNames.delete(name),
         ...overrides,
       };

@@ -18,8 +18,8 @@ export const previewFileService: FileService = {
       name: file.name,
       sizeBytes: file.size,
       readBytes: () => readBlob(file),
-      openReader: () =>
-        createSliceReader((startOffset, endOffset) => readBlob(file.slice(startOffset, endOffset))),
+      openReader: offset =>
+        createSliceReader((start, end) => readBlob(file.slice(start, end)), offset),
       deleteCopy: () => undefined,
     };
   },

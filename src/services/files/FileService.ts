@@ -11,7 +11,7 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
-  openReader: () => ChunkReader;
+  openReader: (startOffset: number) => ChunkReader;
   /** Deletes the temporary copy. The original is untouched. */
   deleteCopy: () => void;
 }

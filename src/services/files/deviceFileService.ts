@@ -12,8 +12,9 @@ function toPickedFile(name: string, file: File): PickedFile {
     name,
     sizeBytes: file.size,
     readBytes: () => file.bytes(),
-    openReader() {
+    openReader(startOffset) {
       const handle = file.open(FileMode.ReadOnly);
+      handle.offset = startOffset;
       return {
         readChunk: () => Promise.resolve(handle.readBytes(READ_CHUNK_BYTES)),
         close: () => handle.close(),
