@@ -1,0 +1,58 @@
+import { buildImportedDay, buildParsedImport, readImportFixture } from '@tests/support/importFiles';
+
+import { parseDaylio } from '../formats/daylio';
+import { calculateDayMood, listCustomMoods } from '../moodRatings';
+
+function findDay(date: string) {
+  return parseDaylio(readImportFixture('daylio.csv'))?.days.find(day => day.date === date);
+}
+
+describe('parseDaylio', () => {
+  it('collects every mood of a day', () => {
+    expect(findDay('2027-01-06')?.moodLabels).toEqual(['meh', 'rad']);
+  });
+
+  it('orders the notes of a day by time', () => {
+    expect(findDay('2027-01-06')?.notes).toEqual([
+      'Slow start',
+      'Woke at 5\nDozed until 7',
+      'Out late, worth it',
+      'Activities: swim, café',
+    ]);
+  });
+
+  it('keeps scales as text', () => {
+    expect(findDay('2027-01-05')?.notes).toContain('Scales: Sleep Quality: 6/10 points');
+  });
+
+  it('ignores case and stray spaces in a mood', () => {
+    expect(parseDaylio('full_date,mood\n2027-01-05, Good ')?.days).toMatchObject([
+      { moodLabels: ['good'] },
+    ]);
+  });
+});
+
+describe('listCustomMoods', () => {
+  it('lists the moods without a default rating, most used first', () => {
+    const day = buildImportedDay({ moodLabels: ['constructor', 'good', 'foggy', 'foggy'] });
+
+    expect(listCustomMoods(buildParsedImport({ days: [day] }))).toEqual([
+      { label: 'foggy', entryCount: 2 },
+      { label: 'constructor', entryCount: 1 },
+    ]);
+  });
+});
+
+describe('calculateDayMood', () => {
+  it('averages the moods of a day', () => {
+    expect(calculateDayMood(['meh', 'rad'], new Map())).toBe(4);
+  });
+
+  it('uses her rating of a custom mood', () => {
+    expect(calculateDayMood(['foggy'], new Map([['foggy', 2]]))).toBe(2);
+  });
+
+  it('gives no rating to a custom mood that she has not rated', () => {
+    expect(calculateDayMood(['foggy'], new Map())).toBeNull();
+  });
+});

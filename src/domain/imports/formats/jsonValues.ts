@@ -1,0 +1,15 @@
+export type JsonObject = Partial<Record<string, unknown>>;
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Lists the objects in `value`; empty when it is not an array. */
+export function listObjects(value: unknown): JsonObject[] {
+  return Array.isArray(value) ? value.filter(isJsonObject) : [];
+}
+
+/** Returns `value` trimmed; empty when it is not a string. */
+export function toText(value: unknown): string {
+  return typeof value === 'string' ? value.trim() : '';
+}
