@@ -24,7 +24,7 @@ export const HEALTH_MODES = [
   'second-page-error',
   'unavailable',
 ] as const;
-export type HealthMode = (typeof HEALTH_MODES)[number];
+type HealthMode = (typeof HEALTH_MODES)[number];
 
 export interface FakeHealthSource extends HealthSource {
   promptCount: number;

@@ -11,7 +11,7 @@ import {
 
 import { createRandom } from './scenarios/random';
 
-export const SIGNAL_UNITS: Record<SignalType, string> = {
+const SIGNAL_UNITS: Record<SignalType, string> = {
   steps: 'count',
   resting_heart_rate: 'bpm',
   sleep_duration: 'min',

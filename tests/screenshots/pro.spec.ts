@@ -57,7 +57,7 @@ test('an experiment without a product', async ({ preview }) => {
 
 test('health import', async ({ preview }) => {
   await openMoreRow(preview, 'Health import', { entitlement: 'pro' });
-  await preview.pressSwitch('Import automatically');
+  await preview.pressSwitch('Automatic import');
   await preview.pressButton('Import');
   await preview.getText(/imported, /).waitFor();
   await captureScreen(preview, 'health-import-complete');

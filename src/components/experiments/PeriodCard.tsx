@@ -27,7 +27,7 @@ export const PeriodCard: React.FC<PeriodCardProps> = ({ period, isCurrent }) => 
       <AppText>
         {joinParts([
           isCurrent ? `${entries} so far` : entries,
-          entryCount < MINIMUM_ENTRY_COUNT && `${MINIMUM_ENTRY_COUNT} needed`,
+          entryCount < MINIMUM_ENTRY_COUNT && `${MINIMUM_ENTRY_COUNT - entryCount} more needed`,
         ])}
       </AppText>
       <AppText variant="caption">{`${formatDate(fromDate)} – ${formatDate(toDate)}`}</AppText>

@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { Badge, Card, SwitchRow } from '@/components/common';
+import { Badge, Card, SectionHeader, SwitchRow } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectIsAutomaticImportOn, selectIsPro } from '@/store/selectors/entitlementSelectors';
@@ -25,21 +25,25 @@ export const AutomaticImportCard: React.FC = () => {
   };
 
   return (
-    <Card>
-      {!isPro && <Badge variant="amber" label="Pro" />}
-      <SwitchRow
-        label="Import automatically"
-        hint="Runs each time you open Perennial. It never asks for access, so import each signal yourself once first."
-        value={isOn}
-        onChange={handleToggle}
-      />
-      {isOn && (
-        <SignalPicker
-          labelPrefix="Import automatically"
-          value={autoImportTypes}
-          onChange={types => void dispatch(updateSettings({ autoImportTypes: types }))}
+    <>
+      <SectionHeader title="Keep up to date">
+        {!isPro && <Badge variant="amber" label="Pro" />}
+      </SectionHeader>
+      <Card>
+        <SwitchRow
+          label="Automatic import"
+          hint="Runs each time you open Perennial. It never asks for access, so import each signal yourself once first."
+          value={isOn}
+          onChange={handleToggle}
         />
-      )}
-    </Card>
+        {isOn && (
+          <SignalPicker
+            labelPrefix="Automatic import"
+            value={autoImportTypes}
+            onChange={types => void dispatch(updateSettings({ autoImportTypes: types }))}
+          />
+        )}
+      </Card>
+    </>
   );
 };

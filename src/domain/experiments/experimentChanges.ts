@@ -5,9 +5,9 @@ import {
   type RecordChanges,
 } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
-import { toLocalDate, type LocalDate } from '../time/localDate';
+import { addLocalDays, toLocalDate, type LocalDate } from '../time/localDate';
 
-import type { Experiment } from './experiment';
+import { MAXIMUM_PERIOD_DAYS, type Experiment } from './experiment';
 import type { ExperimentValues } from './experimentForm';
 import { summarizeExperiment, type ExperimentSources } from './experimentSummary';
 
@@ -40,12 +40,19 @@ export function planExperimentAbandonment(experiment: Experiment, now: Date): Re
 }
 
 /**
- * Updates the stored `status` and `resultDiff`, which a backup exports. `updatedAt` is kept, so
- * that a derived value never outranks an abandonment in a merge.
+ * Updates the stored `status` and `resultDiff`, which a backup exports, of the experiments that can
+ * end on or after `fromDate`. `updatedAt` is kept, so that a derived value never overrides an
+ * abandonment in a merge.
  */
-export function planExperimentRefresh(records: RecordCollections, today: LocalDate): RecordChanges {
+export function planExperimentRefresh(
+  records: RecordCollections,
+  fromDate: LocalDate,
+  today: LocalDate
+): RecordChanges {
+  const earliestStart = addLocalDays(fromDate, -2 * MAXIMUM_PERIOD_DAYS);
   return {
     experiments: records.experiments
+      .filter(({ baselineStart }) => baselineStart >= earliestStart)
       .map(before => ({ before, after: deriveFields(records, before, today) }))
       .filter(
         ({ before, after }) =>

@@ -1,9 +1,9 @@
 import type React from 'react';
 
-import { AppText, Banner, Button, Card, DisclaimerCard, Screen } from '@/components/common';
-import { PeriodCard } from '@/components/experiments/PeriodCard';
-import { ResultCard } from '@/components/experiments/ResultCard';
+import { AppText, Button, Card, DisclaimerCard, Screen } from '@/components/common';
+import { ExperimentProgress } from '@/components/experiments/ExperimentProgress';
 import type { Experiment } from '@/domain/experiments/experiment';
+import { isExperimentRunning } from '@/domain/experiments/experimentPeriods';
 import { findExperimentTemplate } from '@/domain/experiments/experimentTemplates';
 import { describeMetric, getExperimentTitle } from '@/domain/experiments/experimentText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
@@ -15,6 +15,7 @@ import {
   selectExperimentById,
   selectExperimentSummary,
 } from '@/store/selectors/experimentSelectors';
+import { selectToday } from '@/store/selectors/sessionSelectors';
 import { abandonExperiment, deleteExperiment } from '@/store/thunks/experimentThunks';
 import { joinParts } from '@/utils/text';
 
@@ -38,8 +39,7 @@ const ExperimentDetail: React.FC<ExperimentDetailProps> = ({ experiment }) => {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const summary = useAppSelector(state => selectExperimentSummary(state, experiment));
-  const { status } = summary;
-  const isRunning = status === 'baseline' || status === 'trial';
+  const isRunning = isExperimentRunning(experiment, useAppSelector(selectToday));
   const template = findExperimentTemplate(experiment.template);
 
   const [handleAbandon] = useAsyncAction(async () => {
@@ -59,24 +59,7 @@ const ExperimentDetail: React.FC<ExperimentDetailProps> = ({ experiment }) => {
         </AppText>
         {isRunning && template && <AppText variant="caption">{template.guidance}</AppText>}
       </Card>
-      {status === 'abandoned' && (
-        <Banner title="Abandoned" message="This experiment has no result." />
-      )}
-      {status === 'complete' && <ResultCard resultDiff={summary.resultDiff} />}
-      {summary.isMedicationMissing ? (
-        <Banner
-          title="This product is no longer in your medications"
-          message="Its entries can’t be counted any more."
-        />
-      ) : (
-        summary.periods.map(period => (
-          <PeriodCard
-            key={period.name}
-            period={period}
-            isCurrent={period === summary.currentPeriod}
-          />
-        ))
-      )}
+      <ExperimentProgress summary={summary} />
       <DisclaimerCard />
       {isRunning ? (
         <Button variant="destructive" label="Abandon experiment" onPress={handleAbandon} />

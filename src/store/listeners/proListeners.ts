@@ -6,12 +6,16 @@ import type { StartListening } from '../types';
 export function registerProListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appOpened,
-    effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
+    effect: async (_action, { dispatch }) => {
+      await Promise.all([dispatch(refreshEntitlement()), dispatch(refreshExperiments())]);
+    },
   });
   startListening({
-    predicate: action =>
-      appOpened.match(action) ||
-      (recordsChanged.match(action) && action.payload.checkIns !== undefined),
-    effect: (_action, { dispatch }) => dispatch(refreshExperiments()),
+    actionCreator: recordsChanged,
+    effect: async ({ payload: { checkIns = [] } }, { dispatch }) => {
+      const changedCheckIns = checkIns.flatMap(({ before, after }) => [before, after]);
+      const [earliestDate] = changedCheckIns.flatMap(checkIn => checkIn?.date ?? []).sort();
+      if (earliestDate) await dispatch(refreshExperiments(earliestDate));
+    },
   });
 }

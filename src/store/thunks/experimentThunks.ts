@@ -6,7 +6,7 @@ import {
 } from '@/domain/experiments/experimentChanges';
 import type { ExperimentValues } from '@/domain/experiments/experimentForm';
 import { hasChanges, toDelete } from '@/domain/records/recordChanges';
-import { toLocalDate } from '@/domain/time/localDate';
+import { MINIMUM_DATE, toLocalDate } from '@/domain/time/localDate';
 
 import type { AppThunk } from '../types';
 
@@ -32,10 +32,10 @@ export function deleteExperiment(experiment: Experiment): SaveThunk {
   return saveChanges(changes, { message: 'Experiment deleted', isUndoable: true });
 }
 
-export function refreshExperiments(): AppThunk<Promise<void>> {
+export function refreshExperiments(fromDate = MINIMUM_DATE): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     if (getState().session.isTransactionRunning) return;
-    const changes = planExperimentRefresh(getState(), toLocalDate(clock.getNow()));
+    const changes = planExperimentRefresh(getState(), fromDate, toLocalDate(clock.getNow()));
     if (hasChanges(changes)) await dispatch(saveChanges(changes));
   };
 }
