@@ -5,6 +5,9 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'build/release';
+/** The Hermes compiler has no build for Linux on Arm. */
+const BYTECODE_OPTION =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
 function readBundleSources(platform: string): string[] {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -16,7 +19,7 @@ function readBundleSources(platform: string): string[] {
 
 test.beforeAll(() => {
   execSync(
-    `npx expo export --platform ios --platform android --source-maps --no-bytecode --output-dir ${OUTPUT_DIRECTORY}`
+    `npx expo export --platform ios --platform android --source-maps ${BYTECODE_OPTION} --output-dir ${OUTPUT_DIRECTORY}`
   );
 });
 

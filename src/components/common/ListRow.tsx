@@ -2,7 +2,7 @@ import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { COLORS, SPACING } from '@/theme';
+import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import { joinParts } from '@/utils/text';
 
 import { AppText } from './AppText';
@@ -16,6 +16,8 @@ interface RowContentProps {
   title: string;
   subtitle?: string;
   trailing?: React.ReactNode;
+  /** Makes the text a control of its own, beside a control in `trailing`. */
+  onTextPress?: () => void;
 }
 
 /** An icon disc, a title and one line of context. Large text takes the whole width. */
@@ -25,14 +27,23 @@ export const RowContent: React.FC<RowContentProps> = ({
   title,
   subtitle,
   trailing,
+  onTextPress,
 }) => {
   const isLargeText = useIsLargeText();
   const disc = <IconDisc name={icon} color={iconColor} />;
-  const text = (
-    <View style={!isLargeText && styles.text}>
+  const lines = (
+    <>
       <AppText variant="strong">{title}</AppText>
       {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-    </View>
+    </>
+  );
+  const textStyle = !isLargeText && styles.text;
+  const text = onTextPress ? (
+    <Touchable label={joinParts([title, subtitle], ', ')} onPress={onTextPress} style={textStyle}>
+      {lines}
+    </Touchable>
+  ) : (
+    <View style={textStyle}>{lines}</View>
   );
   return (
     <View style={styles.content}>
@@ -76,5 +87,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

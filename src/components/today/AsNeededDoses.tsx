@@ -6,6 +6,7 @@ import type { Medication } from '@/domain/medications/medication';
 import { getNearestRegimen } from '@/domain/medications/regimens';
 import { formatDose } from '@/domain/medications/regimenText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
 import { selectToday } from '@/store/selectors/sessionSelectors';
@@ -23,6 +24,7 @@ interface AsNeededRowProps {
 
 const AsNeededRow: React.FC<AsNeededRowProps> = ({ medication }) => {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const { haptics } = useServices();
   const formatter = useDateFormatter();
   const today = useAppSelector(selectToday);
@@ -40,6 +42,7 @@ const AsNeededRow: React.FC<AsNeededRowProps> = ({ medication }) => {
       icon="hand-left-outline"
       title={`${medication.name}, ${formatDose(regimen)}`}
       subtitle={`${describeLastTaken(lastTakenAt, today, formatter)}\n${formatCount(takenCount, 'dose')} in 24 hours`}
+      onTextPress={() => navigation.navigate('DoseHistory', { medicationId: medication.id })}
       trailing={
         <IconButton
           variant="accent"

@@ -9,6 +9,7 @@ import type { ScheduledDose } from '@/domain/doses/schedule';
 import { getNearestRegimen } from '@/domain/medications/regimens';
 import type { LocalTime } from '@/domain/time/localDate';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordDose } from '@/hooks/useRecordDose';
 import { selectMedicationById } from '@/store/selectors/recordSelectors';
@@ -34,6 +35,7 @@ function getTimeOfDayIcon(time: LocalTime): IconName {
 
 export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const formatter = useDateFormatter();
   const recordDose = useRecordDose();
   const medication = useAppSelector(state => selectMedicationById(state, dose.medicationId));
@@ -60,6 +62,7 @@ export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
           log,
           formatter
         )}
+        onTextPress={log && (() => navigation.navigate('DoseEdit', { doseLogId: log.id }))}
         trailing={
           log &&
           isAnswered && (
