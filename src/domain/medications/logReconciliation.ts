@@ -85,6 +85,7 @@ function planDayUpdates(
     const time = newTimes.get(log) ?? log.time;
     const hasOldAmount = oldRegimen && log.amount === getDoseAmount(oldRegimen, log.date, log.time);
     const amount = hasOldAmount ? getDoseAmount(newRegimen, log.date, time) : log.amount;
+    if (log.status === 'missed' && !newRegimen.times.includes(time)) return toDelete(log);
     if (isRecent && time !== log.time) {
       const scheduledAt = combineDateAndTime(log.date, time).toISOString();
       // She never answered a missed dose, so it is due again if its new time is still ahead.
@@ -97,7 +98,7 @@ function planDayUpdates(
 
 /**
  * Adjusts the logs of a medication whose regimens change from `before` to `after`:
- * - a missed log is deleted when its day no longer has doses;
+ * - a missed log is deleted when its dose is no longer scheduled;
  * - a log that still has the old amount gets the new one;
  * - logs since yesterday move to the new times, so a taken dose is never due again.
  */
@@ -117,6 +118,7 @@ export function planLogReconciliation(
   return [...groupBy(logs, log => log.date)].flatMap(([date, dayLogs]) => {
     const oldRegimen = getRegimenOnDate(before, date);
     const newRegimen = getRegimenOnDate(after, date);
+    if (oldRegimen === newRegimen) return [];
     const isObsolete = (log: DoseLog) =>
       log.status === 'missed' && !(newRegimen && isDoseDay(newRegimen, date));
     const deletions = dayLogs.filter(isObsolete).map(toDelete);

@@ -1,7 +1,8 @@
 import { deduplicateNames } from '@/utils/text';
 
-import { getDoseKey, isDoseAnswered } from '../doses/doseLog';
-import { listScheduledDoses } from '../doses/schedule';
+import { isDoseAnswered } from '../doses/doseLog';
+import { createDoseLog } from '../doses/doseRecording';
+import { iterateUnloggedDoses } from '../doses/upcomingDoses';
 import { toInsert, type RecordChanges } from '../records/recordChanges';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { addLocalDays, toLocalDate, type LocalDate } from '../time/localDate';
@@ -14,14 +15,11 @@ import {
 } from './forms/medicationForm';
 import { buildEditedRegimens, type RegimenTarget } from './forms/regimenForm';
 import type { StopValues } from './forms/stopForm';
-import { planLogReconciliation } from './logReconciliation';
 import { createMedication, type Medication, type Regimen } from './medication';
 import { planMedicationEvents, type MedicationContext } from './medicationEvents';
+import { planMedicationUpdate } from './medicationUpdate';
 import { removeRegimen, setEndDate } from './regimenOperations';
-import { getLastRegimen, getRegimenOnDate, hasEndedBefore } from './regimens';
-
-/** The missed-dose scan runs at least daily, so it has already passed any older dose. */
-const UNSCANNED_DAY_COUNT = 2;
+import { getLastRegimen, getRegimenOnDate, hasEndedBefore, hasSchedule } from './regimens';
 
 /** A change applies from today, or from tomorrow once she has answered one of today's doses. */
 export function getDefaultEffectiveDate(
@@ -34,34 +32,6 @@ export function getDefaultEffectiveDate(
     .listOnDate(doseLogs, today)
     .some(log => log.medicationId === medication.id && isDoseAnswered(log));
   return hasAnsweredDose && getRegimenOnDate(medication, tomorrow) ? tomorrow : today;
-}
-
-/** Whether `after` schedules a recent dose that `before` did not, which must not become missed. */
-function isRescheduled(before: Medication, after: Medication, today: LocalDate): boolean {
-  const fromDate = addLocalDays(today, -UNSCANNED_DAY_COUNT);
-  const oldKeys = listScheduledDoses(before, fromDate, today).map(getDoseKey);
-  return listScheduledDoses(after, fromDate, today).some(
-    dose => !oldKeys.includes(getDoseKey(dose))
-  );
-}
-
-/** Applies `fields` to `before`, with the matching changes to its events and dose logs. */
-function planMedicationUpdate(
-  records: RecordCollections,
-  before: Medication,
-  fields: Partial<Medication>,
-  context: MedicationContext
-): RecordChanges {
-  const { now } = context;
-  const updated = { ...before, ...fields, updatedAt: now.toISOString() };
-  const after = isRescheduled(before, updated, toLocalDate(now))
-    ? { ...updated, trackingStartedAt: now.toISOString() }
-    : updated;
-  return {
-    medications: [{ before, after }],
-    doseLogs: planLogReconciliation(records.doseLogs, before, after, now),
-    ...planMedicationEvents(records, before, after, context),
-  };
 }
 
 /** Removing the end date, or moving it past today, withdraws a stop. */
@@ -92,7 +62,7 @@ export function planMedicationSave(
     form: values.form,
     reason: values.reason,
     knownSideEffects: deduplicateNames(values.knownSideEffects),
-    remindersOn: values.remindersOn && regimens.some(regimen => regimen.scheduleType !== 'prn'),
+    remindersOn: values.remindersOn && hasSchedule(regimens),
   };
   if (target) {
     const fields = { ...details, ...getRegimenFields(target.medication, regimens, context.now) };
@@ -105,6 +75,25 @@ export function planMedicationSave(
   };
 }
 
+/**
+ * A stop dated today withdrew today's remaining doses through `status`. A resume planned for a
+ * later day resets `status`, so those doses are logged as skipped instead of becoming due again.
+ */
+function planWithdrawnDoses(
+  records: RecordCollections,
+  medication: Medication,
+  resumeDate: LocalDate,
+  context: MedicationContext
+) {
+  const today = toLocalDate(context.now);
+  if (resumeDate <= today) return [];
+  const range = { fromDate: today, toDate: today };
+  const doses = iterateUnloggedDoses({ ...medication, status: 'active' }, records.doseLogs, range);
+  return [...doses].map(dose =>
+    toInsert(createDoseLog({ ...dose, medicationId: medication.id }, 'skipped', context))
+  );
+}
+
 /** Corrects a regimen, plans a change or resumes, according to `target.mode`. */
 export function planRegimenSave(
   records: RecordCollections,
@@ -114,11 +103,18 @@ export function planRegimenSave(
 ): RecordChanges {
   const { medication, mode } = target;
   const regimens = buildEditedRegimens(values, target);
-  const fields: Partial<Medication> =
-    mode === 'resume'
-      ? { regimens, status: 'active', stopReason: '', trackingStartedAt: context.now.toISOString() }
-      : getRegimenFields(medication, regimens, context.now);
-  return planMedicationUpdate(records, medication, fields, context);
+  const gainsSchedule = hasSchedule(regimens) && !hasSchedule(medication.regimens);
+  const fields = {
+    ...getRegimenFields(medication, regimens, context.now),
+    remindersOn: medication.remindersOn || gainsSchedule,
+  };
+  if (mode !== 'resume') return planMedicationUpdate(records, medication, fields, context);
+
+  const trackingStartedAt = context.now.toISOString();
+  const resumedFields = { ...fields, status: 'active', stopReason: '', trackingStartedAt } as const;
+  const changes = planMedicationUpdate(records, medication, resumedFields, context);
+  const skippedLogs = planWithdrawnDoses(records, medication, values.startDate, context);
+  return { ...changes, doseLogs: [...(changes.doseLogs ?? []), ...skippedLogs] };
 }
 
 export function planRegimenRemoval(

@@ -7,6 +7,7 @@ import {
 } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import type { DateFormatter } from '../time/dateFormatter';
+import { toLocalDate } from '../time/localDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
 import {
   createTimelineEvent,
@@ -47,6 +48,15 @@ export function createMedicationEvent(
 /** One date holds at most one stop and one start, change or resume. */
 function isEventOfChange(event: TimelineEvent, { date, kind }: RegimenChange): boolean {
   return event.localDate === date && event.body.startsWith('Stopped') === (kind === 'stopped');
+}
+
+/** A resume on the next day at another amount reads as a dose change, but her reason must stay. */
+function isPastStopWithReason(event: TimelineEvent, medication: Medication, now: Date): boolean {
+  return (
+    event.body.startsWith('Stopped: ') &&
+    event.localDate <= toLocalDate(now) &&
+    medication.regimens.some(({ endDate }) => endDate === event.localDate)
+  );
 }
 
 /** Maps each old change to the new one of its kind on the same date, else to one that moved. */
@@ -93,7 +103,7 @@ export function planMedicationEvents(
   for (const event of before ? listMedicationEvents(records.events, before.id) : []) {
     const oldChange = oldChanges.find(change => isEventOfChange(event, change));
     const newChange = oldChange && matches.get(oldChange);
-    if (oldChange && !newChange) {
+    if (oldChange && !newChange && !isPastStopWithReason(event, after, now)) {
       obsoleteEvents.push(event);
       continue;
     }

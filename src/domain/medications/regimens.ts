@@ -35,6 +35,10 @@ export function getLastRegimen(medication: Medication): Regimen {
   return getNearestRegimen(medication, MAXIMUM_DATE);
 }
 
+export function hasSchedule(regimens: readonly Regimen[]): boolean {
+  return regimens.some(regimen => regimen.scheduleType !== 'prn');
+}
+
 /** A medication is active until it is stopped or its last regimen has ended. */
 export function isMedicationActive(medication: Medication, today: LocalDate): boolean {
   return (

@@ -33,6 +33,24 @@ export function getSupplyUnit({ doseUnit, doseAmount }: Regimen): { name: string
     : { name: 'dose', size: doseAmount };
 }
 
+/** When an edit changes the unit in which the supply was counted, the number of doses is kept. */
+export function convertSupplyCount(
+  before: Medication,
+  after: Medication
+): Medication['supplyCount'] {
+  const { supplyCount } = before;
+  if (!supplyCount) return null;
+  const countDate = toLocalDate(new Date(supplyCount.countedAt));
+  const oldRegimen = getNearestRegimen(before, countDate);
+  const newRegimen = getNearestRegimen(after, countDate);
+  const isCountedTheSame =
+    oldRegimen.doseUnit === newRegimen.doseUnit ||
+    (isCountableUnit(oldRegimen.doseUnit) && isCountableUnit(newRegimen.doseUnit));
+  if (isCountedTheSame) return supplyCount;
+  const doseCount = supplyCount.quantity / oldRegimen.doseAmount;
+  return { ...supplyCount, quantity: roundQuantity(doseCount * newRegimen.doseAmount) };
+}
+
 /**
  * Derives the supply from the last count and the doses taken since. Returns null without a count,
  * or when the unit has changed since the count.

@@ -14,6 +14,7 @@ import {
   type DoseDraft,
   type DoseValues,
 } from '@/domain/doses/doseForm';
+import { getNearestRegimen } from '@/domain/medications/regimens';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -58,7 +59,7 @@ const DoseAddForm: React.FC<MedicationProps> = ({ medication }) => {
     >
       <Card>
         <DateField label="Day" value={draft.date} maximumDate={today} onChange={handleDateChange} />
-        {drafts.length > 1 && (
+        {getNearestRegimen(medication, draft.date).scheduleType !== 'prn' && (
           <FieldFrame label="Which dose">
             <SegmentedControl
               label="Which dose"

@@ -72,6 +72,7 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
             iconColor={log.status === 'taken' ? COLORS.accent : COLORS.lavender}
             title={formatDoseTime(log, formatter)}
             subtitle={describeDoseLog(log, medication, formatter)}
+            trailing={null}
             onPress={() => navigation.navigate('DoseEdit', { doseLogId: log.id })}
           />
         )}

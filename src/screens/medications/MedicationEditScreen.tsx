@@ -23,6 +23,7 @@ import {
 import type { Medication } from '@/domain/medications/medication';
 import { getNearestRegimen } from '@/domain/medications/regimens';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRouteMedication } from '@/hooks/useRouteMedication';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectDefaultEffectiveDate } from '@/store/selectors/medicationSelectors';
@@ -36,6 +37,7 @@ interface MedicationFormProps {
 
 const MedicationForm: React.FC<MedicationFormProps> = ({ medication }) => {
   const dispatch = useAppDispatch();
+  const { formatDate } = useDateFormatter();
   const today = useAppSelector(selectToday);
   // Fixed on mount, so that the form edits the same regimen after midnight.
   const [effectiveDate] = useState(
@@ -51,11 +53,13 @@ const MedicationForm: React.FC<MedicationFormProps> = ({ medication }) => {
       ? toMedicationValues(target, today, effectiveDate)
       : createMedicationValues(today),
   });
+  const isPlanned = target !== undefined && target.regimen.startDate > today;
 
   return (
     <FormProvider {...form}>
       <FormScreen
         title={target ? 'Edit medication' : 'New medication'}
+        subtitle={isPlanned ? `Dose from ${formatDate(target.regimen.startDate)}` : undefined}
         form={form}
         onSubmit={values => dispatch(saveMedication(values, target))}
       >

@@ -36,8 +36,8 @@ const StopForm: React.FC<MedicationProps> = ({ medication }) => {
     >
       <Card>
         <AppText variant="caption">
-          Its reminders end, and changes planned after the last day are removed. Its history stays,
-          and you can resume it at any time.
+          Its reminders end, and any changes after the last day are removed. Its history stays, and
+          you can resume it at any time.
         </AppText>
         <FormField control={form.control} name="endDate">
           {field => <DateField label="Last day" {...field} />}

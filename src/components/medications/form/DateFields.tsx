@@ -21,7 +21,7 @@ export const DateFields: React.FC<DateFieldsProps> = ({ startHint, hasEndDate = 
           {field => (
             <DateField
               label="End date"
-              placeholder="No end date"
+              placeholder="Optional"
               onClear={() => field.onChange(null)}
               {...field}
             />

@@ -10,7 +10,7 @@ import { localDateSchema } from '../../time/timeSchemas';
 import { createDefaultRegimen, haveSameDosing } from '../dosing';
 import type { Medication, Regimen } from '../medication';
 import { applyDosing, moveStartDate, propagateSchedule, setEndDate } from '../regimenOperations';
-import { getFirstRegimen, getLastRegimen, getRegimenOnDate } from '../regimens';
+import { getFirstRegimen, getLastRegimen, getRegimenOnDate, hasSchedule } from '../regimens';
 
 import { dosingFieldsSchema, getDosingErrors, type DosingValues } from './dosingForm';
 import { toDosing, toDosingValues } from './dosingValues';
@@ -67,7 +67,7 @@ export function toMedicationValues(
     reason,
     knownSideEffects,
     // An as-needed medication that gains a schedule starts with reminders on, like a new one.
-    remindersOn: remindersOn || medication.regimens.every(other => other.scheduleType === 'prn'),
+    remindersOn: remindersOn || !hasSchedule(medication.regimens),
     startDate: getFirstRegimen(medication).startDate,
     endDate: getLastRegimen(medication).endDate,
     effectiveDate: isInForce ? defaultEffectiveDate : regimen.startDate,

@@ -56,6 +56,13 @@ function buildContinuedRegimens(values: DosingValues, target: EditTarget): Regim
   return setEndDate(applyDosing(openEndedRegimens, dosing, startDate), endDate);
 }
 
+/** A step that starts by the planned last day keeps that day, unless she entered another. */
+function buildPlannedRegimens(values: DosingValues, target: EditTarget): Regimen[] {
+  const { regimen } = target;
+  const plannedEndDate = hasEndedBefore(regimen, values.startDate) ? null : regimen.endDate;
+  return buildContinuedRegimens({ ...values, endDate: values.endDate ?? plannedEndDate }, target);
+}
+
 /** A resume on the day of the stop withdraws the stop. After a gap, a cycle restarts at day 1. */
 function buildResumedRegimens(values: DosingValues, target: EditTarget): Regimen[] {
   const { startDate, endDate } = values;
@@ -71,7 +78,7 @@ export function buildEditedRegimens(values: DosingValues, target: RegimenTarget)
     case 'correct':
       return buildCorrectedRegimens(values, target);
     case 'plan':
-      return buildContinuedRegimens(values, target);
+      return buildPlannedRegimens(values, target);
     case 'resume':
       return buildResumedRegimens(values, target);
   }
