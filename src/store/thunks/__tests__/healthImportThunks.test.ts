@@ -4,9 +4,9 @@ import type { SignalType } from '@/domain/samples/healthSample';
 import { getTrailingRange } from '@/domain/time/localDate';
 import { transactionToggled } from '@/store/slices/sessionSlice';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
-import { loadRecords } from '@dev/scenarios/loadRecords';
 import { openStore, readStoredRecords } from '@tests/support/openStore';
 
+import { deleteAllData } from '../deleteAllThunks';
 import { importHealthSignals } from '../healthImportThunks';
 
 function buildRequest(
@@ -127,11 +127,11 @@ describe('importHealthSignals', () => {
     expect(getRecords().samples).toEqual([]);
   });
 
-  it('writes nothing when the records are replaced during a read', async () => {
+  it('writes nothing when all data is deleted during a read', async () => {
     const { store, services, getRecords } = await openStore();
     const { read } = services.health;
     services.health.read = async (...readArguments) => {
-      await store.dispatch(loadRecords({}));
+      await store.dispatch(deleteAllData());
       return read(...readArguments);
     };
 
