@@ -17,12 +17,12 @@ interface ReportDetails {
 
 const SELECTION_TEXT = 'This report is a selection: some records were left out before sharing.';
 
-/** These sections follow the chart, which keeps the others and the chart on the first page. */
+/** The sections that follow the chart, ordered so that the essentials fall on the first page. */
 const DETAIL_SECTION_KEYS: readonly SectionKey[] = [
-  'stopped',
   'symptoms',
   'bleeding',
   'sideEffects',
+  'stopped',
   'measurements',
 ];
 
@@ -44,7 +44,7 @@ function renderHeader(summary: Summary, details: ReportDetails, formatter: DateF
 }
 
 function renderBody({ sections, chart, range }: Summary, formatter: DateFormatter): Markup {
-  const detailSections = sections.filter(({ key }) => DETAIL_SECTION_KEYS.includes(key));
+  const detailSections = DETAIL_SECTION_KEYS.flatMap(key => sections.filter(section => section.key === key));
   const mainSections = sections
     .filter(section => !detailSections.includes(section))
     .map(section => (chart && section.key === 'changes' ? addMarkerLetters(section) : section));

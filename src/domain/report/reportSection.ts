@@ -8,7 +8,7 @@ const MAX_UNBROKEN_ROWS = 6;
 
 function renderFigure({ label, values: [value, caption] }: SummaryRow): Markup {
   return markup`
-    <div class="figure">${label}<strong>${value}</strong><p class="note">${caption}</p></div>`;
+    <div class="figure">${label} <strong>${value}</strong> <p class="note">${caption}</p></div>`;
 }
 
 function renderTableRow({ label, values }: SummaryRow): Markup {

@@ -22,13 +22,16 @@ export const REPORT_STYLES = markup`
   tr > :last-child { padding-right: 0; }
   tr + tr { border-top: 1px solid #ccc; }
   .bringUp th + td, .flagged th + td, .changes th + td { width: 13%; }
-  .medications th + td, .stopped th + td, .sideEffects th + td, .measurements th + td { width: 37%; }
+  .medications th + td, .stopped th + td { width: 42%; }
   thead th, .note { color: #333; font-size: 10.5px; }
   h2 + .note { padding-top: 2px; }
   .name { font-size: 15px; font-weight: bold; }
   .selection { margin-top: 6px; font-weight: bold; }
   .figures { display: flex; flex-wrap: wrap; gap: 4px 36px; padding-top: 3px; }
   .figure strong { display: block; font-size: 14px; }
+  .overview { margin-top: 3px; }
+  .overview h2 { display: none; }
+  .overview .figure > * { display: inline; }
   svg { display: block; width: 100%; height: auto; margin: 4px 0 2px; font-size: 11px; }
   svg .logged { fill: #aaa; }
   svg .axis { stroke: #888; stroke-width: 0.6; }

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import {
   AppText,
   Button,
-  Chip,
-  ChipGroup,
   DisclaimerCard,
   EmptyState,
   Screen,
+  SegmentedControl,
 } from '@/components/common';
 import { SummarySectionCard } from '@/components/summary/SummarySectionCard';
 import {
@@ -26,6 +25,9 @@ import { selectIsPro } from '@/store/selectors/entitlementSelectors';
 import { selectAppointments } from '@/store/selectors/recordSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 
+const DAY_COUNT_OPTIONS = SUMMARY_DAY_COUNTS.map(value => ({ value, label: `${value} days` }));
+const SINCE_PREVIOUS_OPTION = { value: 'sincePrevious', label: 'Since previous appointment' } as const;
+
 const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route }) => {
   const appointmentId = route.params?.appointmentId;
   const appointment = useAppointment(appointmentId);
@@ -38,9 +40,7 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
   const range = getSummaryRange(rangeChoice, bounds);
   const { appointmentText, rangeText, sections } = useSummary({ range, appointment });
   const hasRecords = sections.some(({ key }) => key !== 'overview');
-  const rangeChoices: RangeChoice[] = bounds.previousAppointmentDate
-    ? [...SUMMARY_DAY_COUNTS, 'sincePrevious']
-    : SUMMARY_DAY_COUNTS;
+  const rangeOptions = bounds.previousAppointmentDate ? [...DAY_COUNT_OPTIONS, SINCE_PREVIOUS_OPTION] : DAY_COUNT_OPTIONS;
 
   const shareButton = isPro ? (
     <Button
@@ -63,17 +63,7 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
       subtitle={appointmentText ?? undefined}
       footer={hasRecords && shareButton}
     >
-      <ChipGroup>
-        {rangeChoices.map(choice => (
-          <Chip
-            key={choice}
-            role="radio"
-            label={choice === 'sincePrevious' ? 'Since previous appointment' : `${choice} days`}
-            isSelected={choice === rangeChoice}
-            onPress={() => setRangeChoice(choice)}
-          />
-        ))}
-      </ChipGroup>
+      <SegmentedControl label="Range" options={rangeOptions} value={rangeChoice} onChange={setRangeChoice} />
       <AppText variant="label" align="center">{`${rangeText} · self-reported`}</AppText>
       {sections.map(section => (
         <SummarySectionCard key={section.key} section={section} />
@@ -81,7 +71,7 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
       {!hasRecords && (
         <EmptyState
           icon="reader-outline"
-          title="Nothing recorded in these days"
+          title="Nothing to summarise yet"
           hint="Your check-ins, medications and flagged entries are gathered here. Choose a longer range, or start with a check-in."
           action={{
             label: 'Check in',

@@ -23,8 +23,8 @@ describe('buildSummary', () => {
   it('describes a scheduled medication with its quantity, strength and dose counts', () => {
     expect(listRows(summary, 'medications')[0]).toEqual([
       'Estradiol',
-      '1 patch (50 µg/24 h), every day at 08:00\nStarted 1 Oct 2026 · Night sweats',
-      '2 taken · 1 skipped · 1 missed\nAverage benefit 5.5 of 10 (2 ratings)',
+      '1 patch (50 µg/24 h), every day at 08:00\nStarted 1 Oct 2026, changed 6 Jan 2027',
+      'Reason: Night sweats\n2 taken · 1 skipped · 1 missed\nAverage benefit 5.5 of 10 (2 ratings)',
     ]);
   });
 

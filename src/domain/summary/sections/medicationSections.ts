@@ -4,6 +4,7 @@ import { joinParts, normalizeText } from '@/utils/text';
 import type { RegimenChange } from '../../medications/regimenChanges';
 import { getNearestRegimen } from '../../medications/regimens';
 import { describeRegimen } from '../../medications/regimenText';
+import type { DateFormatter } from '../../time/dateFormatter';
 import type { LocalDate } from '../../time/localDate';
 import type { SectionContent, SummaryRow } from '../summary';
 import type { MedicationHistory, SummaryContext } from '../summaryContext';
@@ -13,6 +14,8 @@ import { describeMedicationUse } from './medicationUse';
 /** The latest uninterrupted use of a medication up to the end of the range. */
 interface Course extends Pick<MedicationHistory, 'medication'> {
   startDate: LocalDate;
+  /** The latest dose or schedule change after `startDate`. */
+  lastChangeDate: LocalDate | undefined;
   /** Undefined while active, and for a medication restored as stopped without an end date. */
   stop: RegimenChange | undefined;
   isActive: boolean;
@@ -33,6 +36,7 @@ function getLatestCourse(
   return {
     medication,
     startDate: start.date,
+    lastChangeDate: changes.filter(({ kind, date }) => kind === 'changed' && date > start.date).pop()?.date,
     stop: hasEnded ? lastChange : undefined,
     isActive: !hasEnded && !hasUndatedStop,
   };
@@ -42,22 +46,24 @@ function listCourses({ medicationHistories, range }: SummaryContext): Course[] {
   return medicationHistories.flatMap(history => getLatestCourse(history, range.toDate) ?? []);
 }
 
-function buildCourseRow(
-  { medication, startDate, stop }: Course,
-  context: SummaryContext
-): SummaryRow {
+function describeCourseDates({ startDate, lastChangeDate, stop }: Course, { formatDate }: DateFormatter): string {
+  if (stop) return `${formatDate(startDate)} – ${formatDate(stop.date)}`;
+  return joinParts(
+    [`Started ${formatDate(startDate)}`, lastChangeDate && `changed ${formatDate(lastChangeDate)}`],
+    ', '
+  );
+}
+
+function buildCourseRow(course: Course, context: SummaryContext): SummaryRow {
+  const { medication, stop } = course;
   const { formatter, range } = context;
   const regimen = getNearestRegimen(medication, stop?.date ?? range.toDate);
-  const startText = formatter.formatDate(startDate);
-  const datesAndReason = joinParts([
-    stop ? `${startText} – ${formatter.formatDate(stop.date)}` : `Started ${startText}`,
-    medication.reason,
-  ]);
+  const reasonText = medication.reason && `Reason: ${medication.reason}`;
   return {
     label: medication.name,
     values: [
-      `${describeRegimen(regimen, formatter)}\n${datesAndReason}`,
-      joinParts([stop?.description, describeMedicationUse(medication, context)], '\n'),
+      `${describeRegimen(regimen, formatter)}\n${describeCourseDates(course, formatter)}`,
+      joinParts([reasonText, stop?.description, describeMedicationUse(medication, context)], '\n'),
     ],
   };
 }

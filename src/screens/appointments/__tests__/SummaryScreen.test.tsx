@@ -41,6 +41,14 @@ describe('SummaryScreen', () => {
 
     expect(screen.getByText('5 of 39 days')).toBeOnTheScreen();
   });
+
+  it('opens the paywall when a free user shares', async () => {
+    await openSummary();
+
+    await pressButton('Share report with Pro');
+
+    expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
 });
 
 describe('ShareReportScreen', () => {
