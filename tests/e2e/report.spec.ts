@@ -55,7 +55,7 @@ for (const { paperName, locale, expectedHeight } of PAPER_SIZES) {
 
         expect(Math.abs(pageHeight - expectedHeight)).toBeLessThan(1);
         expect(pageTexts.length).toBeLessThanOrEqual(2);
-        for (const text of [question, 'Active medications', 'Medication changes', 'Day by day'])
+        for (const text of [question, 'Active medications', 'Day by day', 'Main symptoms'])
           expect(pageTexts[0]).toContain(text);
       });
     }

@@ -13,13 +13,16 @@ interface SummarySectionCardProps {
 
 interface TableRowProps extends SummaryRow, Pick<SummarySection, 'columnLabels'> {}
 
-const Figure: React.FC<SummaryRow> = ({ label, values: [value, caption] }) => (
-  <View accessible style={useIsLargeText() ? styles.fullWidthFigure : styles.figure}>
-    <AppText variant="caption">{label}</AppText>
-    <AppText variant="heading">{value}</AppText>
-    <AppText variant="caption">{caption}</AppText>
-  </View>
-);
+const Figure: React.FC<SummaryRow> = ({ label, values: [value, caption] }) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View accessible style={isLargeText ? styles.fullWidthFigure : styles.figure}>
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant={isLargeText ? 'strong' : 'heading'}>{value}</AppText>
+      <AppText variant="caption">{caption}</AppText>
+    </View>
+  );
+};
 
 const TableRow: React.FC<TableRowProps> = ({ label, values, columnLabels }) => (
   <View accessible style={styles.tableRow}>

@@ -44,7 +44,9 @@ function renderHeader(summary: Summary, details: ReportDetails, formatter: DateF
 }
 
 function renderBody({ sections, chart, range }: Summary, formatter: DateFormatter): Markup {
-  const detailSections = DETAIL_SECTION_KEYS.flatMap(key => sections.filter(section => section.key === key));
+  const detailSections = DETAIL_SECTION_KEYS.flatMap(key =>
+    sections.filter(section => section.key === key)
+  );
   const mainSections = sections
     .filter(section => !detailSections.includes(section))
     .map(section => (chart && section.key === 'changes' ? addMarkerLetters(section) : section));

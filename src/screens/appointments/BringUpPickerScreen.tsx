@@ -59,7 +59,7 @@ const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ naviga
       footer={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
       <View style={styles.search}>
-        <SearchBar label="Search your timeline" value={query} onChange={setQuery} />
+        <SearchBar label="Search" value={query} onChange={setQuery} />
       </View>
       <SectionList
         sections={sections}

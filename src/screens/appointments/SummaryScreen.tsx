@@ -26,7 +26,10 @@ import { selectAppointments } from '@/store/selectors/recordSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 
 const DAY_COUNT_OPTIONS = SUMMARY_DAY_COUNTS.map(value => ({ value, label: `${value} days` }));
-const SINCE_PREVIOUS_OPTION = { value: 'sincePrevious', label: 'Since previous appointment' } as const;
+const SINCE_PREVIOUS_OPTION = {
+  value: 'sincePrevious',
+  label: 'Since previous visit',
+} as const;
 
 const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route }) => {
   const appointmentId = route.params?.appointmentId;
@@ -40,7 +43,9 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
   const range = getSummaryRange(rangeChoice, bounds);
   const { appointmentText, rangeText, sections } = useSummary({ range, appointment });
   const hasRecords = sections.some(({ key }) => key !== 'overview');
-  const rangeOptions = bounds.previousAppointmentDate ? [...DAY_COUNT_OPTIONS, SINCE_PREVIOUS_OPTION] : DAY_COUNT_OPTIONS;
+  const rangeOptions = bounds.previousAppointmentDate
+    ? [...DAY_COUNT_OPTIONS, SINCE_PREVIOUS_OPTION]
+    : DAY_COUNT_OPTIONS;
 
   const shareButton = isPro ? (
     <Button
@@ -63,7 +68,12 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
       subtitle={appointmentText ?? undefined}
       footer={hasRecords && shareButton}
     >
-      <SegmentedControl label="Range" options={rangeOptions} value={rangeChoice} onChange={setRangeChoice} />
+      <SegmentedControl
+        label="Range"
+        options={rangeOptions}
+        value={rangeChoice}
+        onChange={setRangeChoice}
+      />
       <AppText variant="label" align="center">{`${rangeText} · self-reported`}</AppText>
       {sections.map(section => (
         <SummarySectionCard key={section.key} section={section} />

@@ -20,7 +20,10 @@ describe('BringUpButton', () => {
 
     await pressSwitch('Bring up at my next appointment');
 
-    expect(app.getRecords().appointments.map(({ eventIds }) => eventIds)).toEqual([[], ['migraine']]);
+    expect(app.getRecords().appointments.map(({ eventIds }) => eventIds)).toEqual([
+      [],
+      ['migraine'],
+    ]);
   });
 
   it('creates an appointment with the entry when none is planned', async () => {

@@ -36,7 +36,9 @@ function getLatestCourse(
   return {
     medication,
     startDate: start.date,
-    lastChangeDate: changes.filter(({ kind, date }) => kind === 'changed' && date > start.date).pop()?.date,
+    lastChangeDate: changes
+      .filter(({ kind, date }) => kind === 'changed' && date > start.date)
+      .pop()?.date,
     stop: hasEnded ? lastChange : undefined,
     isActive: !hasEnded && !hasUndatedStop,
   };
@@ -46,7 +48,10 @@ function listCourses({ medicationHistories, range }: SummaryContext): Course[] {
   return medicationHistories.flatMap(history => getLatestCourse(history, range.toDate) ?? []);
 }
 
-function describeCourseDates({ startDate, lastChangeDate, stop }: Course, { formatDate }: DateFormatter): string {
+function describeCourseDates(
+  { startDate, lastChangeDate, stop }: Course,
+  { formatDate }: DateFormatter
+): string {
   if (stop) return `${formatDate(startDate)} – ${formatDate(stop.date)}`;
   return joinParts(
     [`Started ${formatDate(startDate)}`, lastChangeDate && `changed ${formatDate(lastChangeDate)}`],

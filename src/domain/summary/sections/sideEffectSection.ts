@@ -12,8 +12,8 @@ interface SideEffectReport extends Pick<CheckIn, 'date' | 'medicationId'> {
   key: string;
 }
 
-const listSideEffectReports = createMonthlyQuery<CheckIn, SideEffectReport>(checkIns =>
-  checkIns
+function listReports(checkIns: readonly CheckIn[]): SideEffectReport[] {
+  return checkIns
     .filter(({ sideEffects }) => sideEffects.length > 0)
     .flatMap(({ date, medicationId, sideEffects }) =>
       deduplicateNames(sideEffects).map(name => ({
@@ -22,22 +22,23 @@ const listSideEffectReports = createMonthlyQuery<CheckIn, SideEffectReport>(chec
         name,
         key: JSON.stringify([medicationId, normalizeText(name)]),
       }))
-    )
-);
+    );
+}
+
+const listAllReports = createMonthlyQuery(listReports);
 
 /** The count covers the range; the first date can precede it, so that onset is not misreported. */
 export function buildSideEffectSection(context: SummaryContext): SectionContent {
-  const { sources, range, dayCount, formatter, excludedMedicationIds } = context;
-  const reports = listSideEffectReports(sources.checkIns);
-  const reportsInRange = reports
-    .filter(({ date }) => date >= range.fromDate && date <= range.toDate)
+  const { sources, dayCount, formatter, excludedMedicationIds } = context;
+  const reportsInRange = listReports(context.productCheckIns)
     .filter(({ medicationId }) => !excludedMedicationIds.some(id => id === medicationId))
     .filter(({ name }) => !context.mentionsExcludedMedication(name));
+  const allReports = reportsInRange.length > 0 ? listAllReports(sources.checkIns) : [];
 
   const rows = [...groupBy(reportsInRange, ({ key }) => key).values()]
     .sort((left, right) => right.length - left.length)
     .map(group => {
-      const firstReport = reports.find(({ key }) => key === group[0].key) ?? group[0];
+      const firstReport = allReports.find(({ key }) => key === group[0].key) ?? group[0];
       const medication = sources.medications.find(({ id }) => id === firstReport.medicationId);
       const frequencyText = joinParts([
         `${formatCount(group.length, 'time')} in ${formatCount(dayCount, 'day')}`,

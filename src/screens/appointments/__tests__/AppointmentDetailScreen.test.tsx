@@ -93,7 +93,7 @@ describe('Bring up', () => {
     await openAppointment();
     await pressButton('Choose from timeline');
 
-    await enterText('Search your timeline', 'migr');
+    await enterText('Search', 'migr');
 
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Migraine/);
   });

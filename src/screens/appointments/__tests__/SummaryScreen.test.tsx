@@ -37,7 +37,7 @@ describe('SummaryScreen', () => {
   it('recalculates for the days since the previous appointment', async () => {
     await openSummary();
 
-    await pressRadio('Since previous appointment');
+    await pressRadio('Since previous visit');
 
     expect(screen.getByText('5 of 39 days')).toBeOnTheScreen();
   });
