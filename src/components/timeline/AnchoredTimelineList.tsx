@@ -2,7 +2,7 @@ import type React from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip } from '@/components/common';
+import { Button, Chip, EmptyState } from '@/components/common';
 import { EMPTY_FILTER } from '@/domain/timeline/timelineFilter';
 import { findNewerCursor, type TimelineCursor } from '@/domain/timeline/timelinePage';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -36,6 +36,13 @@ export const AnchoredTimelineList: React.FC<AnchoredTimelineListProps> = ({ anch
         cursor={cursor}
         highlightedEventId={anchor.id}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        emptyState={
+          <EmptyState
+            icon="git-commit-outline"
+            title="No earlier entries"
+            hint="Go back to the latest to see the rest of your timeline."
+          />
+        }
         ListHeaderComponent={
           newerCursor && (
             <Button

@@ -10,7 +10,7 @@ import {
 } from '@/domain/timeline/approximateDate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 
-interface ApproximateDateFieldProps {
+interface ApproximateDateFieldProps extends React.PropsWithChildren {
   title: string;
   maximumDate: LocalDate;
   value: DateInput;
@@ -32,6 +32,7 @@ export const ApproximateDateField: React.FC<ApproximateDateFieldProps> = ({
   value,
   onChange,
   error,
+  children,
 }) => {
   const { formatShortMonth } = useDateFormatter();
 
@@ -72,6 +73,7 @@ export const ApproximateDateField: React.FC<ApproximateDateFieldProps> = ({
           error={error}
         />
       )}
+      {children}
     </Card>
   );
 };

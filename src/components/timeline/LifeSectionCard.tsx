@@ -8,6 +8,7 @@ import type { LifeStageName } from '@/domain/lifeStages/lifeStages';
 import { limitMilestones } from '@/domain/lifeStages/milestones';
 import type { TimelineCursor } from '@/domain/timeline/timelinePage';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
 import { formatInteger } from '@/utils/text';
@@ -69,6 +70,7 @@ export const LifeSectionCard: React.FC<LifeSectionCardProps> = ({
   collapsedLimit,
   onSelect,
 }) => {
+  const isLargeText = useIsLargeText();
   const [extraCount, setExtraCount] = useState(0);
   const visibleMilestones = limitMilestones(section.milestones, collapsedLimit + extraCount);
   const hiddenCount = section.milestones.length - visibleMilestones.length;
@@ -76,7 +78,7 @@ export const LifeSectionCard: React.FC<LifeSectionCardProps> = ({
 
   return (
     <View style={styles.section}>
-      <View style={[styles.bar, { backgroundColor: barColor }]} />
+      {!isLargeText && <View style={[styles.bar, { backgroundColor: barColor }]} />}
       <Card style={styles.card}>
         <SectionTitle section={section} onSelect={onSelect} />
         {visibleMilestones.map(milestone => (

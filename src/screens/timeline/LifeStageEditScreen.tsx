@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Card, FormField, FormScreen, FormTextField } from '@/components/common';
 import { ApproximateDateField } from '@/components/timeline/ApproximateDateField';
 import { LifeStagePicker } from '@/components/timeline/LifeStagePicker';
+import { StageOrderHint } from '@/components/timeline/StageOrderHint';
 import {
   createLifeStageFormSchema,
   getLifeStageFormValues,
@@ -33,7 +34,9 @@ const LifeStageEditScreen: React.FC<AppScreenProps<'LifeStageEdit'>> = ({ route 
       </FormField>
       <FormField control={form.control} name="startDate">
         {field => (
-          <ApproximateDateField {...field} title="When did it begin?" maximumDate={maximumDate} />
+          <ApproximateDateField {...field} title="When did it begin?" maximumDate={maximumDate}>
+            <StageOrderHint dateInput={field.value} editedEventId={event?.id} />
+          </ApproximateDateField>
         )}
       </FormField>
       <Card>
