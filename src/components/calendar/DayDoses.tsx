@@ -1,13 +1,13 @@
 import type React from 'react';
 
 import { ListRow, SectionHeader } from '@/components/common';
-import { describeScheduledDose } from '@/domain/doses/doseText';
-import { getNearestRegimen } from '@/domain/medications/regimens';
+import { describeDoseLog } from '@/domain/doses/doseLogText';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { selectDayDoses } from '@/store/selectors/calendarSelectors';
+import { joinParts } from '@/utils/text';
 
 interface DayDosesProps {
   date: LocalDate;
@@ -27,12 +27,10 @@ export const DayDoses: React.FC<DayDosesProps> = ({ date }) => {
           key={log.id}
           icon="medkit-outline"
           title={medication.name}
-          subtitle={describeScheduledDose(
-            { ...log, scheduledAt: log.actionAt },
-            getNearestRegimen(medication, date),
-            log,
-            formatter
-          )}
+          subtitle={joinParts([
+            formatter.formatTime(log.time),
+            describeDoseLog(log, medication, formatter),
+          ])}
           onPress={() => navigation.navigate('DoseEdit', { doseLogId: log.id })}
         />
       ))}

@@ -16,7 +16,7 @@ const MAX_DATE_TICKS = 4;
 const MAX_DAYS_WITH_DAY_TICKS = 62;
 const MAX_DAYS_WITHOUT_YEAR = 366;
 
-export interface ValueAxis extends Extent {
+interface ValueAxis extends Extent {
   ticks: { value: number; label: string }[];
 }
 

@@ -29,7 +29,7 @@ export interface ChartInput {
   bleedingDates?: readonly LocalDate[];
 }
 
-export interface PlottedPoint extends ChartPoint {
+interface PlottedPoint extends ChartPoint {
   x: number;
   y: number;
   /** No line reaches this point, so it must be drawn as a dot. */

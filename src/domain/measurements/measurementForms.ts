@@ -53,6 +53,7 @@ function createNumberSchema(example: string, maximumMagnitude: number) {
     .string()
     .trim()
     .refine(text => parseSignedDecimal(text) !== null, {
+      abort: true,
       error: issue => describeInvalidNumber(String(issue.input), example),
     })
     .transform(parseSignedDecimal)

@@ -1,10 +1,7 @@
 import { compareStrings, groupBy } from '@/utils/collections';
 import { normalizeText } from '@/utils/text';
 
-import type { RecordCollections } from '../records/records';
-import type { LocalDate } from '../time/localDate';
-
-import { listMeasurements, type Measurement } from './measurement';
+import type { Measurement } from './measurement';
 
 /** The readings that share one name and one unit, so that no figure mixes units. */
 export interface MeasurementSeries {
@@ -24,15 +21,6 @@ export function groupIntoSeries(measurements: readonly Measurement[]): Measureme
   return [...groupBy([...measurements].reverse(), getSeriesKey)]
     .map(([key, group]) => ({ key, latest: group[0], measurements: group }))
     .sort((left, right) => compareStrings(left.key, right.key));
-}
-
-/** Lists the latest measurement of each series on or before `toDate`, ordered by name and unit. */
-export function listLatestMeasurements(
-  samples: RecordCollections['samples'],
-  toDate: LocalDate
-): Measurement[] {
-  const measurements = listMeasurements(samples).filter(({ date }) => date <= toDate);
-  return groupIntoSeries(measurements).map(({ latest }) => latest);
 }
 
 /** "TSH (mU/L)" */

@@ -17,7 +17,7 @@ const SCORES = {
   painScore: { label: 'Pain', scale: createRatingScale(0, 10, '0 none, 10 the most') },
 };
 
-const SEVERITY_SCALE = createRatingScale(0, 3, '0 checked in without it, 1 mild, 3 severe');
+const SEVERITY_SCALE = createRatingScale(0, 3, '0 not noted, 1 mild, 3 severe');
 const FREQUENCY_SCALE = createPercentScale('% of check-ins, as some have no severity');
 
 export function buildScoreSeries(

@@ -19,7 +19,7 @@ export interface TrendMarker {
   descriptions: string[];
 }
 
-export interface WindowMean {
+interface WindowMean {
   /** Null with fewer than `MIN_LOGGED_DAYS` logged days. */
   mean: number | null;
   dayCount: number;

@@ -13,6 +13,7 @@ import {
   SegmentedControl,
   useContentInsets,
 } from '@/components/common';
+import type { BleedingHistory } from '@/domain/bleeding/bleedingHistory';
 import { useAppSelector } from '@/hooks/storeHooks';
 import type { AppScreenProps } from '@/navigation/types';
 import {
@@ -30,15 +31,20 @@ const RANGE_OPTIONS = [
 const COUNTING_RULES =
   'Up to two days without flow stay in one episode. Spotting starts no cycle. A pregnancy in your life stages, and the six weeks after it, are left out of the figures.';
 
+function hasEpisodes({ episodes, spottingEpisodes }: BleedingHistory): boolean {
+  return episodes.length > 0 || spottingEpisodes.length > 0;
+}
+
 const BleedingHistoryScreen: React.FC<AppScreenProps<'BleedingHistory'>> = ({ navigation }) => {
   const contentInsets = useContentInsets();
-  const [isAllTime, setIsAllTime] = useState(false);
+  const recentHistory = useAppSelector(selectRecentBleedingHistory);
+  const [isAllTime, setIsAllTime] = useState(!hasEpisodes(recentHistory));
   const [isSpottingSelected, setIsSpottingSelected] = useState(false);
   const today = useAppSelector(selectToday);
-  const { episodes, spottingEpisodes, cycleFigures } = useAppSelector(
+  const history = useAppSelector(
     isAllTime ? selectFullBleedingHistory : selectRecentBleedingHistory
   );
-  const hasEpisodes = episodes.length + spottingEpisodes.length > 0;
+  const { episodes, spottingEpisodes, cycleFigures } = history;
 
   const header = (
     <View style={styles.content}>
@@ -48,7 +54,7 @@ const BleedingHistoryScreen: React.FC<AppScreenProps<'BleedingHistory'>> = ({ na
         value={isAllTime}
         onChange={setIsAllTime}
       />
-      {hasEpisodes && (
+      {hasEpisodes(history) && (
         <>
           <CycleFigureCards figures={cycleFigures} />
           <AppText variant="caption">{COUNTING_RULES}</AppText>
@@ -70,7 +76,7 @@ const BleedingHistoryScreen: React.FC<AppScreenProps<'BleedingHistory'>> = ({ na
       )}
     </View>
   );
-  const emptyState = hasEpisodes ? (
+  const emptyState = hasEpisodes(history) ? (
     <AppText variant="caption">None recorded in this time.</AppText>
   ) : (
     <EmptyState
