@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { Appointment } from '@/domain/appointments/appointment';
 import { buildAppointment, buildEvent } from '@tests/support/builders';
-import { openTab, pressButton, pressRadio, pressSwitch } from '@tests/support/interactions';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  pressSwitch,
+  runAndSettle,
+} from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
 async function openEntry(appointments: Appointment[]) {
@@ -32,6 +38,7 @@ describe('BringUpButton', () => {
     await pressButton('Bring up at my next appointment');
     await pressRadio('GP');
     await pressButton('Save');
+    await runAndSettle();
 
     expect(app.getRecords().appointments).toMatchObject([{ eventIds: ['migraine'] }]);
   });

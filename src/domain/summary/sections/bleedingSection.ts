@@ -7,13 +7,15 @@ import {
 } from '../../bleeding/bleedingHistory';
 import { describeEpisodeDays, formatEpisodeDates } from '../../bleeding/bleedingText';
 import type { CycleFigures } from '../../bleeding/cycles';
-import { isBleedingDay, listAllFlowDays } from '../../bleeding/flowDays';
+import { isBleedingDay, listFlowDays } from '../../bleeding/flowDays';
 import { getExclusionOnDate, listPregnancies } from '../../bleeding/pregnancies';
 import { getLifeStageOnDate } from '../../lifeStages/lifeStages';
-import { addLocalDays } from '../../time/localDate';
+import { addLocalDays, getTrailingRange } from '../../time/localDate';
 import type { SectionContent, SummaryRow } from '../summary';
 import type { SummaryContext } from '../summaryContext';
 
+/** Longer than a pregnancy, and bounded so that the cost does not grow with the history. */
+const PERIOD_LOOKBACK_DAYS = 366;
 /** A period that dates a pregnancy continues into it; this many further days are read. */
 const EPISODE_LOOKAHEAD_DAYS = 21;
 
@@ -29,14 +31,9 @@ function findLastPeriod({ episodes }: BleedingHistory): BleedingEpisode | undefi
 function findPeriodBeforeRange(context: SummaryContext): BleedingEpisode | undefined {
   const { sources, lifeStages, range } = context;
   const pregnancies = listPregnancies(lifeStages);
-  const lastDay = listAllFlowDays(sources)
-    .reverse()
-    .find(
-      day =>
-        day.date < range.fromDate &&
-        isBleedingDay(day) &&
-        getExclusionOnDate(pregnancies, day.date) === null
-    );
+  const lastDay = listFlowDays(sources, getTrailingRange(range.fromDate, PERIOD_LOOKBACK_DAYS))
+    .filter(day => isBleedingDay(day) && getExclusionOnDate(pregnancies, day.date) === null)
+    .pop();
   if (!lastDay) return undefined;
 
   const toDate = addLocalDays(lastDay.date, EPISODE_LOOKAHEAD_DAYS);
@@ -78,7 +75,7 @@ function buildFlowRows({ flowDays, dayCount }: SummaryContext): SummaryRow[] {
   return rows;
 }
 
-/** The last period is reported even when it precedes the range. */
+/** The last period is reported even when it precedes the range by up to a year. */
 export function buildBleedingSection(context: SummaryContext): SectionContent {
   const { sources, lifeStages, range, formatter } = context;
   const history = buildBleedingHistoryInRange(sources, lifeStages, range);

@@ -7,6 +7,7 @@ import {
   pressButton,
   pressRadio,
   pressSwitch,
+  runAndSettle,
 } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -47,6 +48,7 @@ describe('the Appointments tab', () => {
     await pressSwitch('Remind me the day before');
     await enterText('Question 1', 'Is this my dose?');
     await pressButton('Save');
+    await runAndSettle();
 
     expect(app.getRecords().appointments).toMatchObject([
       {
@@ -65,6 +67,7 @@ describe('the Appointments tab', () => {
 
     await pressRadio('Midwife');
     await pressButton('Save');
+    await runAndSettle();
 
     expect(screen.getByRole('heading', { name: 'Midwife' })).toBeOnTheScreen();
   });
