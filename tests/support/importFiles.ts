@@ -6,8 +6,12 @@ import type { ImportedDay, ParsedImport } from '@/domain/imports/parsedImport';
 import { readImportFile } from '@/domain/imports/readImportFile';
 import { createSliceReader } from '@dev/createSliceReader';
 
+export function readImportFixtureBytes(fileName: string): Buffer {
+  return readFileSync(join(__dirname, '../fixtures/imports', fileName));
+}
+
 export function readImportFixture(fileName: string): string {
-  return readFileSync(join(__dirname, '../fixtures/imports', fileName), 'utf8');
+  return readImportFixtureBytes(fileName).toString('utf8');
 }
 
 interface ParseOptions {

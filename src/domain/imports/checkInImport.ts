@@ -1,3 +1,4 @@
+import { isEqualJson } from '@/utils/json';
 import { deduplicateNames, joinParts } from '@/utils/text';
 
 import { EMPTY_ANSWERS, type CheckIn } from '../checkIns/checkIn';
@@ -19,15 +20,11 @@ export const ANSWER_FIELDS = ['flow', 'mood', 'symptoms', 'note'] as const;
 export type AnswerField = (typeof ANSWER_FIELDS)[number];
 type ImportedAnswers = Pick<CheckIn, 'date' | AnswerField>;
 
-function isSameAnswer(left: CheckIn[AnswerField], right: CheckIn[AnswerField]): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
-
 export function isAnswered(
   answers: ImportedAnswers | null | undefined,
   field: AnswerField
 ): boolean {
-  return !!answers && !isSameAnswer(answers[field], EMPTY_ANSWERS[field]);
+  return !!answers && !isEqualJson(answers[field], EMPTY_ANSWERS[field]);
 }
 
 export function toImportedAnswers(day: ImportedDay, moodRatings: MoodRatings): ImportedAnswers {
@@ -50,7 +47,7 @@ function pickNewAnswers(
   let newAnswers: Partial<CheckIn> = {};
   for (const field of ANSWER_FIELDS.filter(name => isAnswered(answers, name))) {
     if (!isAnswered(checkIn, field)) newAnswers = { ...newAnswers, [field]: answers[field] };
-    else if (isSameAnswer(checkIn[field], answers[field])) addOmission('already_imported');
+    else if (isEqualJson(checkIn[field], answers[field])) addOmission('already_imported');
     else addOmission('existing_answer');
   }
   return newAnswers;

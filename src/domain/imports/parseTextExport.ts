@@ -1,8 +1,9 @@
+import { isJsonObject } from '@/utils/json';
+
 import { parseClue } from './formats/clue';
 import { parseDaylio } from './formats/daylio';
 import { parseDrip } from './formats/drip';
 import { parseFlo } from './formats/flo';
-import { isJsonObject } from './formats/jsonValues';
 import { ImportError } from './ImportError';
 import type { ParsedImport } from './parsedImport';
 

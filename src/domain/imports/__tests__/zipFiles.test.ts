@@ -5,6 +5,7 @@ import {
   buildAppleXml,
   parseContent,
   readImportFixture,
+  readImportFixtureBytes,
 } from '@tests/support/importFiles';
 
 const APPLE_XML = strToU8(buildAppleXml(buildAppleRecord({ value: '100' })));
@@ -42,6 +43,12 @@ describe('a ZIP file', () => {
     const zip = zipSync({ 'export.xml': APPLE_XML }, { level: 0 });
 
     expect(await parseContent(zip)).toMatchObject(EXPECTED_IMPORT);
+  });
+
+  it('may use the ZIP64 extensions', async () => {
+    const zip = readImportFixtureBytes('apple-export-zip64.zip');
+
+    expect(await parseContent(zip)).toMatchObject({ format: 'apple_health' });
   });
 
   it('may have a header signature inside the data of a streamed entry', async () => {

@@ -2,6 +2,7 @@ import { parse } from 'papaparse';
 
 import type { LocalDate } from '../../time/localDate';
 import { ImportError } from '../ImportError';
+import { memoizeByText } from '../memoizeByText';
 import type { OmissionLog } from '../omissions';
 
 import { parseDateColumn } from './csvDates';
@@ -67,6 +68,7 @@ export function readCsvRows(text: string, requiredColumns: readonly string[]): C
   if (!header) return null;
 
   const columnKeys = header.map(toColumnKey);
+  const getColumnIndex = memoizeByText(name => columnKeys.indexOf(toColumnKey(name)));
   return table.flatMap((cells, rowIndex) => {
     const values = cells.map(cell => cell.trim());
     if (rowIndex <= headerIndex || !values.some(Boolean)) return [];
@@ -74,7 +76,7 @@ export function readCsvRows(text: string, requiredColumns: readonly string[]): C
     if (values.slice(header.length).some(Boolean)) {
       throw createRowError(rowIndex, `${values.length} cells exceed ${header.length} columns`);
     }
-    return { getCell: (name: string) => values[columnKeys.indexOf(toColumnKey(name))] ?? '' };
+    return { getCell: (name: string) => values[getColumnIndex(name)] ?? '' };
   });
 }
 

@@ -2,6 +2,7 @@ import { createDailyAggregator } from '../../samples/dailyAggregator';
 import type { SignalReading } from '../../samples/dailySample';
 import { SAMPLE_FLOWS, type SignalType } from '../../samples/healthSample';
 import { parseIsoDatePrefix } from '../isoDate';
+import { memoizeByText } from '../memoizeByText';
 import { createOmissionLog } from '../omissions';
 import type { ParsedImport } from '../parsedImport';
 import { splitIdentifier } from '../vocabulary';
@@ -53,15 +54,6 @@ function parseTimestamp(text: string): number {
 
 function describeIdentifier(identifier: string): string {
   return splitIdentifier(identifier.replace(IDENTIFIER_PREFIX, ''));
-}
-
-function memoizeByText<Result>(computeResult: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return text => {
-    const result = results.get(text) ?? computeResult(text);
-    results.set(text, result);
-    return result;
-  };
 }
 
 /** Reduces the attributes of `Record` elements to one value per signal and day. */

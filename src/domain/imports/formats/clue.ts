@@ -1,9 +1,11 @@
+import { isJsonObject, type JsonObject } from '@/utils/json';
+
 import type { Flow } from '../../checkIns/checkIn';
 import { parseIsoDatePrefix } from '../isoDate';
 import { createDayCollector, type DayCollector, type ParsedImport } from '../parsedImport';
 import { splitIdentifier, toSymptomName } from '../vocabulary';
 
-import { isJsonObject, listObjects, toText, type JsonObject } from './jsonValues';
+import { listObjects, toText } from './jsonValues';
 
 const FLOWS: ReadonlyMap<string, Flow> = new Map([
   ['none', 'none'],

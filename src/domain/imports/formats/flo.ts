@@ -1,9 +1,11 @@
+import { isJsonObject, type JsonObject } from '@/utils/json';
+
 import { countDaysBetween, listDates } from '../../time/localDate';
 import { parseIsoDatePrefix } from '../isoDate';
 import { createDayCollector, type DayCollector, type ParsedImport } from '../parsedImport';
 import { splitIdentifier, toSymptomName } from '../vocabulary';
 
-import { isJsonObject, listObjects, toText, type JsonObject } from './jsonValues';
+import { listObjects, toText } from './jsonValues';
 
 /** A longer span is a period that was never closed; filling it would invent bleeding. */
 const MAX_PERIOD_DAYS = 60;

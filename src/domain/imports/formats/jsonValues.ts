@@ -1,8 +1,4 @@
-export type JsonObject = Partial<Record<string, unknown>>;
-
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
+import { isJsonObject, type JsonObject } from '@/utils/json';
 
 /** Lists the objects in `value`; empty when it is not an array. */
 export function listObjects(value: unknown): JsonObject[] {
