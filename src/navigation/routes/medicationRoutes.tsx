@@ -21,7 +21,7 @@ export interface MedicationParamList {
   RegimenEdit: { medicationId: string; mode: RegimenTarget['mode']; startDate?: LocalDate };
   SupplyEdit: { medicationId: string };
   DoseHistory: { medicationId: string };
-  DoseAdd: { medicationId: string };
+  DoseAdd: { medicationId: string; date?: LocalDate };
   DoseEdit: { doseLogId: string };
 }
 

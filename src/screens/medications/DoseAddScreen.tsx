@@ -24,13 +24,20 @@ import { selectDoseLogs } from '@/store/selectors/recordSelectors';
 import { selectNow, selectToday } from '@/store/selectors/sessionSelectors';
 import { addPastDose } from '@/store/thunks/doseHistoryThunks';
 
-const DoseAddForm: React.FC<MedicationProps> = ({ medication }) => {
+interface DoseAddFormProps extends MedicationProps {
+  /** Defaults to today. */
+  initialDate?: LocalDate;
+}
+
+const DoseAddForm: React.FC<DoseAddFormProps> = ({ medication, initialDate }) => {
   const dispatch = useAppDispatch();
   const { formatTime } = useDateFormatter();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const doseLogs = useAppSelector(selectDoseLogs);
-  const [drafts, setDrafts] = useState(() => listDoseDrafts(doseLogs, medication, today, now));
+  const [drafts, setDrafts] = useState(() =>
+    listDoseDrafts(doseLogs, medication, initialDate ?? today, now)
+  );
   const [draft, setDraft] = useState(drafts[0]);
   const form = useForm<DoseValues>({
     resolver: zodResolver(createDoseFormSchema(draft, now)),
@@ -85,7 +92,9 @@ const DoseAddForm: React.FC<MedicationProps> = ({ medication }) => {
 
 const DoseAddScreen: React.FC<AppScreenProps<'DoseAdd'>> = ({ route }) => {
   const medication = useRouteMedication(route.params.medicationId);
-  return medication ? <DoseAddForm medication={medication} /> : null;
+  return medication ? (
+    <DoseAddForm medication={medication} initialDate={route.params.date} />
+  ) : null;
 };
 
 export default DoseAddScreen;

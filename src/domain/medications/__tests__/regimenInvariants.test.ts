@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { ZodError } from 'zod';
 
+import { createMedicationFileSchema } from '@/domain/backup/medicationFileSchema';
 import { getDoseKey } from '@/domain/doses/doseLog';
 import { addLocalDays } from '@/domain/time/localDate';
 import { britishFormatter } from '@tests/support/builders';
@@ -86,6 +87,14 @@ describe('any sequence of edits', () => {
       expect(regimens).not.toHaveLength(0);
       expect(invalidRegimens).toEqual([]);
     }));
+
+  it('keeps the medication valid for a restore', () => {
+    const fileSchema = createMedicationFileSchema('2027-01-08T09:00:00.000Z');
+
+    return assertAfterEveryEdit(editor => {
+      expect(fileSchema.safeParse(editor.getMedication()).error).toBeUndefined();
+    });
+  });
 
   it('keeps exactly one event for each regimen change', () =>
     assertAfterEveryEdit(editor => {
