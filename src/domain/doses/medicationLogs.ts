@@ -1,6 +1,7 @@
 import { compareStrings, groupBy } from '@/utils/collections';
 
 import { getMonthRecords, listMonthKeys } from '../records/monthlyCollection';
+import { memoizeByMonth } from '../records/monthlyQuery';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { getMonthKey, listDates, type DateRange, type LocalDate } from '../time/localDate';
 
@@ -20,6 +21,10 @@ export function listMedicationLogs(
     .filter(log => log.medicationId === medicationId);
 }
 
+const getMedicationIds = memoizeByMonth(
+  (monthLogs: readonly DoseLog[]) => new Set(monthLogs.map(log => log.medicationId))
+);
+
 /** Lists at most `limit` logs up to `toDate`, newest first, reading only the months it needs. */
 export function listLatestLogs(
   doseLogs: RecordCollections['doseLogs'],
@@ -31,7 +36,9 @@ export function listLatestLogs(
   const monthKeys = listMonthKeys(doseLogs).filter(monthKey => monthKey <= getMonthKey(toDate));
   for (const monthKey of monthKeys.reverse()) {
     if (logs.length >= limit) break;
-    for (const log of getMonthRecords(doseLogs, monthKey)) {
+    const monthLogs = getMonthRecords(doseLogs, monthKey);
+    if (!getMedicationIds(monthLogs).has(medicationId)) continue;
+    for (const log of monthLogs) {
       if (log.medicationId === medicationId && log.date <= toDate) logs.push(log);
     }
   }
