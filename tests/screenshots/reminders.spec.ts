@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { test, type Preview } from '../support/preview';
+import { createPreview, test, type Preview } from '../support/preview';
 
 async function openReminderSettings(preview: Preview): Promise<void> {
   await preview.openTab('More');
@@ -16,7 +16,10 @@ test('reminder settings without reminders', async ({ preview }) => {
 
 test('a snooze and the upcoming reminders', async ({ preview }) => {
   await preview.openApp({ scenario: 'hrt' });
-  await preview.getControl('button', /^Snooze:/).first().click();
+  await preview
+    .getControl('button', /^Snooze:/)
+    .first()
+    .click();
   await captureScreen(preview, 'reminders-snoozed');
   await openReminderSettings(preview);
   await preview.pressSwitch('Daily check-in reminder');
@@ -32,3 +35,22 @@ for (const mode of ['denied', 'blocked', 'inexact']) {
     await captureScreen(preview, `reminders-${mode}`);
   });
 }
+
+test('the notice after a time-zone change', async ({ preview, browser }) => {
+  await preview.openApp({ scenario: 'hrt' });
+  await preview
+    .getControl('button', /^Taken:/)
+    .first()
+    .click();
+  await preview.getText('1 dose taken').waitFor();
+
+  const sydneyContext = await browser.newContext({
+    timezoneId: 'Australia/Sydney',
+    storageState: await preview.page.context().storageState({ indexedDB: true }),
+  });
+  const sydneyPreview = createPreview(await sydneyContext.newPage(), preview.fontScale);
+  await sydneyPreview.openApp({}, '2027-01-08T22:00:00Z');
+  await sydneyPreview.getText('Your time zone has changed').waitFor();
+  await captureScreen(sydneyPreview, 'reminders-time-zone');
+  await sydneyContext.close();
+});

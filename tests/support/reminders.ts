@@ -1,9 +1,10 @@
-import type { ReminderSources } from '@/domain/reminders/reminderPlan';
 import type { RecordArrays } from '@/domain/records/records';
+import type { ReminderSources } from '@/domain/reminders/reminderPlan';
 import { startRuntime } from '@/store/startRuntime';
 import { handleAppOpen } from '@/store/thunks/lifecycleThunks';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import type { FakeServices } from '@dev/services.fake';
+import { createFakeStorage } from '@dev/storage.fake';
 
 import { buildCollections } from './builders';
 import { openStore, type StoreOptions } from './openStore';
@@ -47,5 +48,7 @@ export async function openStoreWithReminders(options: StoreOptions) {
 
 /** Starts a new process on the same phone, in which no store is loaded and no UI is mounted. */
 export function restartProcess(services: FakeServices) {
+  // The old store keeps the original, so its late writes cannot reach the new process.
+  services.storage = createFakeStorage(new Map(services.storage.values));
   return startRuntime(services);
 }

@@ -1,7 +1,7 @@
 import type React from 'react';
 
 import { Card, CardRows, EmptyState, RowContent, type IconName } from '@/components/common';
-import type { ReminderKind } from '@/domain/reminders/reminder';
+import { hasDoseActions, type ReminderKind } from '@/domain/reminders/reminder';
 import {
   describeFireTime,
   formatReminderNames,
@@ -44,7 +44,11 @@ export const UpcomingReminders: React.FC = () => {
           <RowContent
             key={reminder.id}
             icon={KIND_ICONS[reminder.kind]}
-            title={formatReminderNames(reminder, sources) || getReminderTitle(reminder, formatter)}
+            title={
+              hasDoseActions(reminder)
+                ? formatReminderNames(reminder, sources)
+                : getReminderTitle(reminder, formatter)
+            }
             subtitle={describeFireTime(reminder, today, formatter)}
           />
         ))}

@@ -1,5 +1,5 @@
 import type { Experiment } from '../experiments/experiment';
-import { getExperimentPeriods, getExperimentStatus } from '../experiments/experimentPeriods';
+import { getExperimentPeriods, isExperimentRunning } from '../experiments/experimentPeriods';
 import { getMetricValue } from '../experiments/experimentResult';
 import { checkInsAdapter, type RecordCollections } from '../records/records';
 import { combineDateAndTime, listDates, type LocalDate } from '../time/localDate';
@@ -17,7 +17,7 @@ export function listPromptedExperiments(
 ): Experiment[] {
   return records.experiments.filter(
     experiment =>
-      ['baseline', 'trial'].includes(getExperimentStatus(experiment, today)) &&
+      isExperimentRunning(experiment, today) &&
       (experiment.metric !== 'benefit' ||
         records.medications.some(({ id }) => id === experiment.medicationId))
   );

@@ -22,14 +22,14 @@ export interface SystemNotification {
   reminder: Reminder | null;
 }
 
-export interface SchedulerSnapshot {
+interface SchedulerSnapshot {
   pending: readonly SystemNotification[];
   displayed: readonly SystemNotification[];
   deliveredAtById: Readonly<Record<string, Instant>>;
   followsWallClock: boolean;
 }
 
-export interface Reconciliation {
+interface Reconciliation {
   notificationsToCancel: SystemNotification[];
   notificationsToDismiss: SystemNotification[];
   remindersToSchedule: Reminder[];
@@ -97,7 +97,9 @@ export function planReconciliation(
 
   return {
     notificationsToCancel: pending.filter(({ id }) => !retainedIds.has(id)),
-    notificationsToDismiss: displayed.filter(({ reminder }) => !sources.remindersEnabled || (reminder !== null && isAnswered(reminder))),
+    notificationsToDismiss: displayed.filter(
+      ({ reminder }) => !sources.remindersEnabled || (reminder !== null && isAnswered(reminder))
+    ),
     remindersToSchedule: plan.filter(reminder => !isPendingAndImminent(reminder)),
   };
 }

@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { AppText, Button, ListRow, Screen, SectionHeader } from '@/components/common';
+import { AppText, Button, EmptyState, ListRow, Screen, SectionHeader } from '@/components/common';
 import { ReminderProblemBanner } from '@/components/reminders/ReminderProblemBanner';
 import { ReminderSwitches } from '@/components/reminders/ReminderSwitches';
 import { UpcomingReminders } from '@/components/reminders/UpcomingReminders';
@@ -22,7 +22,7 @@ const ReminderSettingsScreen: React.FC = () => {
     <Screen title="Reminders">
       {remindersEnabled && <ReminderProblemBanner />}
       <ReminderSwitches />
-      {remindersEnabled && (
+      {remindersEnabled ? (
         <>
           <Button
             variant="secondary"
@@ -46,6 +46,12 @@ const ReminderSettingsScreen: React.FC = () => {
             battery. After travelling, open Perennial once so that reminders follow the local time.
           </AppText>
         </>
+      ) : (
+        <EmptyState
+          icon="notifications-off-outline"
+          title="All reminders are off"
+          hint="Your doses still appear on Today, and tracking works as usual."
+        />
       )}
     </Screen>
   );

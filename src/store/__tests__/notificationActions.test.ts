@@ -4,7 +4,11 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { createFakeServices } from '@dev/services.fake';
 import { buildMedication } from '@tests/support/builders';
 import { readStoredRecords } from '@tests/support/openStore';
-import { deliverNotifications, openStoreWithReminders, restartProcess } from '@tests/support/reminders';
+import {
+  deliverNotifications,
+  openStoreWithReminders,
+  restartProcess,
+} from '@tests/support/reminders';
 
 import { recordsChanged } from '../actions';
 import { recordDose } from '../thunks/doseThunks';
@@ -16,7 +20,10 @@ describe.each([
   ['wall-clock triggers', true],
 ])('notification actions with %s', (_description, followsWallClock) => {
   /** Schedules at 07:00 on 4 January, then delivers what is due at `deliveredAt`. */
-  async function receiveReminder(deliveredAt: string, medications: Medication[] = [buildMedication()]) {
+  async function receiveReminder(
+    deliveredAt: string,
+    medications: Medication[] = [buildMedication()]
+  ) {
     const services = createFakeServices('2027-01-04T07:00');
     services.reminderScheduler.followsWallClock = followsWallClock;
     const context = await openStoreWithReminders({ services, records: { medications } });
@@ -36,7 +43,9 @@ describe.each([
 
   it('applies Taken at 00:20 to the 23:30 dose of the day before', async () => {
     const medication = buildMedication({ regimen: { times: ['23:30'] } });
-    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T23:30', [medication]);
+    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T23:30', [
+      medication,
+    ]);
     services.clock.setNow('2027-01-05T00:20');
 
     await scheduler.pressNotification('Your 23:30 dose', 'taken');
@@ -47,7 +56,9 @@ describe.each([
 
   it('applies Taken at 11:00 to the 08:00 dose and not to the 12:00 dose', async () => {
     const medication = buildMedication({ regimen: { times: ['08:00', '12:00'] } });
-    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T08:00', [medication]);
+    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T08:00', [
+      medication,
+    ]);
     services.clock.setNow('2027-01-04T11:00');
 
     await scheduler.pressNotification(TITLE, 'taken');
@@ -66,8 +77,13 @@ describe.each([
 
   it('changes only the doses that are still unlogged', async () => {
     const medications = [buildMedication({ id: 'a' }), buildMedication({ id: 'b' })];
-    const { store, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T08:00', medications);
-    await store.dispatch(recordDose({ medicationIds: ['a'], date: '2027-01-04', time: '08:00' }, 'skipped'));
+    const { store, scheduler, readStoredLogs } = await receiveReminder(
+      '2027-01-04T08:00',
+      medications
+    );
+    await store.dispatch(
+      recordDose({ medicationIds: ['a'], date: '2027-01-04', time: '08:00' }, 'skipped')
+    );
 
     await scheduler.pressNotification('Your 08:00 doses', 'taken');
 
@@ -101,12 +117,16 @@ describe.each([
     await scheduler.pressNotification(TITLE, 'snooze');
 
     expect(await deliverNotifications(services, '2027-01-04T08:09')).toEqual([]);
-    expect(await deliverNotifications(services, '2027-01-04T08:10')).toEqual(['Snoozed: your 08:00 dose']);
+    expect(await deliverNotifications(services, '2027-01-04T08:10')).toEqual([
+      'Snoozed: your 08:00 dose',
+    ]);
   });
 
   it('applies Taken on a snooze after midnight to the original dose', async () => {
     const medication = buildMedication({ regimen: { times: ['23:55'] } });
-    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T23:55', [medication]);
+    const { services, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T23:55', [
+      medication,
+    ]);
     await scheduler.pressNotification('Your 23:55 dose', 'snooze');
     await deliverNotifications(services, '2027-01-05T00:05');
 
@@ -116,12 +136,16 @@ describe.each([
   });
 
   it('stores one log and cancels the snooze when Taken is tapped twice', async () => {
-    const { services, store, scheduler, readStoredLogs } = await receiveReminder('2027-01-04T08:00');
+    const { services, store, scheduler, readStoredLogs } =
+      await receiveReminder('2027-01-04T08:00');
     await scheduler.pressNotification(TITLE, 'snooze');
     services.clock.setNow('2027-01-04T08:03');
     const slot = { medicationIds: ['medication-1'], date: '2027-01-04', time: '08:00' };
 
-    await Promise.all([store.dispatch(recordDose(slot, 'taken')), store.dispatch(recordDose(slot, 'taken'))]);
+    await Promise.all([
+      store.dispatch(recordDose(slot, 'taken')),
+      store.dispatch(recordDose(slot, 'taken')),
+    ]);
     await yieldToEventLoop();
 
     expect(await readStoredLogs()).toHaveLength(1);
@@ -136,13 +160,18 @@ describe.each([
     expect(store.getState().session.toast).toBeNull();
   });
 
-  it.each(['isReadFailing', 'isWriteFailing'] as const)('reports the unsaved answer when storage %s', async fault => {
-    const { services, scheduler } = await receiveReminder('2027-01-04T08:00');
-    restartProcess(services);
-    services.storage[fault] = true;
+  it.each(['isReadFailing', 'isWriteFailing'] as const)(
+    'reports the unsaved answer when storage %s',
+    async fault => {
+      const { services, scheduler } = await receiveReminder('2027-01-04T08:00');
+      restartProcess(services);
+      services.storage[fault] = true;
 
-    await scheduler.pressNotification(TITLE, 'taken');
+      await scheduler.pressNotification(TITLE, 'taken');
 
-    expect(scheduler.immediateNotifications).toMatchObject([{ title: 'Your answer was not saved' }]);
-  });
+      expect(scheduler.immediateNotifications).toMatchObject([
+        { title: 'Your answer was not saved' },
+      ]);
+    }
+  );
 });

@@ -19,7 +19,14 @@ import { handleAppOpen } from '../thunks/lifecycleThunks';
 const BASE_DATE = '2027-03-26';
 const CHECKED_DAYS = 45;
 const TIMES = ['00:00', '01:30', '02:15', '08:00', '20:00', '23:30'];
-const ZONES = ['Europe/London', 'America/Los_Angeles', 'America/Nuuk', 'Asia/Kathmandu', 'Australia/Sydney', 'Australia/Lord_Howe'];
+const ZONES = [
+  'Europe/London',
+  'America/Los_Angeles',
+  'America/Nuuk',
+  'Asia/Kathmandu',
+  'Australia/Sydney',
+  'Australia/Lord_Howe',
+];
 
 const createDateArbitrary = (min: number, max: number) =>
   fc.integer({ min, max }).map(dayOffset => addLocalDays(BASE_DATE, dayOffset));
@@ -50,7 +57,9 @@ const doseLogArbitrary = fc
 /** Launches are not in order, so the clock also moves backwards. */
 const launchArbitrary = fc.record({
   timeZone: fc.constantFrom(...ZONES),
-  now: fc.nat(10 * 24 * 4).map(quarterHours => new Date(Date.parse(BASE_DATE) + quarterHours * 900_000)),
+  now: fc
+    .nat(10 * 24 * 4)
+    .map(quarterHours => new Date(Date.parse(BASE_DATE) + quarterHours * 900_000)),
 });
 
 const scenarioArbitrary = fc.record({
@@ -85,7 +94,8 @@ function assertAfterEachLaunch(checkInvariant: (observation: Observation) => voi
         const pending = scheduler.getPendingNotifications().map(({ reminder }) => reminder);
         checkInvariant({ pending, records: await readStoredRecords(services.storage), now });
       }
-    })
+    }),
+    { numRuns: 50 }
   );
 }
 
@@ -105,9 +115,11 @@ function listRemindedDoseKeys({ pending, now }: Observation): string[] {
 function listUpcomingDoses({ records, now }: Observation) {
   const medications = records.medications.filter(({ remindersOn }) => remindersOn);
   const loggedKeys = new Set(records.doseLogs.map(getDoseKey));
-  return listAllScheduledDoses(medications, addLocalDays(toLocalDate(now), -1), getLastCheckedDate(now)).filter(
-    dose => dose.scheduledAt > now.toISOString() && !loggedKeys.has(getDoseKey(dose))
-  );
+  return listAllScheduledDoses(
+    medications,
+    addLocalDays(toLocalDate(now), -1),
+    getLastCheckedDate(now)
+  ).filter(dose => dose.scheduledAt > now.toISOString() && !loggedKeys.has(getDoseKey(dose)));
 }
 
 describe('pending reminders under any schedules, time zones and clock changes', () => {

@@ -1,6 +1,10 @@
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { buildCollections, buildMedication } from '@tests/support/builders';
-import { deliverNotifications, listPendingIds, openStoreWithReminders } from '@tests/support/reminders';
+import {
+  deliverNotifications,
+  listPendingIds,
+  openStoreWithReminders,
+} from '@tests/support/reminders';
 
 import { slicesReplaced } from '../actions';
 import { recordDose } from '../thunks/doseThunks';
@@ -19,7 +23,10 @@ function scheduleReminders(...medications: ReturnType<typeof buildMedication>[])
 describe('reconcileReminders', () => {
   it('leaves nothing pending or snoozed for a medication that Replace removes', async () => {
     const otherMedication = buildMedication({ id: 'other', regimen: { times: ['21:00'] } });
-    const { services, store, scheduler } = await scheduleReminders(REPEATING_MEDICATION, otherMedication);
+    const { services, store, scheduler } = await scheduleReminders(
+      REPEATING_MEDICATION,
+      otherMedication
+    );
     await deliverNotifications(services, '2027-01-08T08:00');
     await scheduler.pressNotification(TITLE, 'snooze');
 
@@ -80,7 +87,9 @@ describe('reconcileReminders', () => {
   it('schedules the other reminders when one fails', async () => {
     const { store, scheduler } = await scheduleReminders(ONE_OFF_MEDICATION);
     await scheduler.cancelAllNotifications();
-    jest.spyOn(scheduler, 'scheduleNotification').mockRejectedValueOnce(new Error('injected fault'));
+    jest
+      .spyOn(scheduler, 'scheduleNotification')
+      .mockRejectedValueOnce(new Error('injected fault'));
 
     await store.dispatch(reconcileReminders());
 

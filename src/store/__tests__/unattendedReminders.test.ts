@@ -1,13 +1,20 @@
 import { listDates } from '@/domain/time/localDate';
 import type { FakeServices } from '@dev/services.fake';
 import { buildMedication } from '@tests/support/builders';
-import { deliverNotifications, listPendingIds, openStoreWithReminders } from '@tests/support/reminders';
+import {
+  deliverNotifications,
+  listPendingIds,
+  openStoreWithReminders,
+} from '@tests/support/reminders';
 
 const TIMES = ['06:00', '08:00', '10:00', '12:00', '14:00', '16:00', '18:00', '20:00', '22:00'];
 
 function scheduleNineDailyDoses() {
   const medication = buildMedication({ regimen: { times: TIMES, endDate: '2027-12-31' } });
-  return openStoreWithReminders({ now: '2027-01-01T05:00', records: { medications: [medication] } });
+  return openStoreWithReminders({
+    now: '2027-01-01T05:00',
+    records: { medications: [medication] },
+  });
 }
 
 async function deliverFor30Days(services: FakeServices) {

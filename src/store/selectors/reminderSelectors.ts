@@ -14,8 +14,7 @@ import type { RootState } from '../rootReducer';
 import { selectIsPro } from './entitlementSelectors';
 import { selectNow } from './sessionSelectors';
 
-export type ReminderProblem =
-  'permissionDenied' | 'channelBlocked' | 'schedulingFailed' | 'inexactAlarms';
+type ReminderProblem = 'permissionDenied' | 'channelBlocked' | 'schedulingFailed' | 'inexactAlarms';
 
 /** Returns the previous object while all of its fields are unchanged. */
 const reuseEqualSources = lruMemoize((sources: ReminderSources) => sources, shallowEqual);

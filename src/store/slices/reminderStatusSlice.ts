@@ -6,7 +6,7 @@ import type { NotificationAccess } from '@/services/reminders/ReminderScheduler'
 import { permissionPromptOpened } from './remindersSlice';
 
 /** State that lasts as long as the process and is never stored. */
-export interface ReminderStatusState {
+interface ReminderStatusState {
   /** Null until it has been read from the system. */
   access: NotificationAccess | null;
   isPermissionPromptOpen: boolean;

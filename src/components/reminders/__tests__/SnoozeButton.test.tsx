@@ -36,7 +36,9 @@ describe('Snooze on Today', () => {
 
     await pressButton(SNOOZED_LABEL);
 
-    expect(listPendingIds(app.services)).toEqual(['snooze/08:00/2027-01-08/2027-01-08T09:15:00.000Z']);
+    expect(listPendingIds(app.services)).toEqual([
+      'snooze/08:00/2027-01-08/2027-01-08T09:15:00.000Z',
+    ]);
   });
 
   it('is offered again once the 10 minutes have passed', async () => {

@@ -10,7 +10,10 @@ const NOTICE_TITLE = 'Your time zone has changed';
 
 /** Opens the app in London at 09:00, with today's 08:00 dose taken. */
 function renderAppInLondon(services = createFakeServices('2027-01-08T09:00')) {
-  return renderApp({ services, records: { medications: [buildMedication()], doseLogs: [buildDoseLog()] } });
+  return renderApp({
+    services,
+    records: { medications: [buildMedication()], doseLogs: [buildDoseLog()] },
+  });
 }
 
 async function reopenInSydney(app: RenderedApp, localNow = '2027-01-09T07:00'): Promise<void> {

@@ -18,8 +18,18 @@ describe('planDoseReminders', () => {
     const medication = buildMedication({ id: 'a', regimen: { times: ['08:00', '20:00'] } });
 
     expect(planAt('2027-01-08T09:00', [medication])).toStrictEqual([
-      { id: 'dose/20:00', fireAt: '2027-01-08T20:00:00.000Z', repeatsDaily: true, medicationIds: ['a'] },
-      { id: 'dose/08:00', fireAt: '2027-01-09T08:00:00.000Z', repeatsDaily: true, medicationIds: ['a'] },
+      {
+        id: 'dose/20:00',
+        fireAt: '2027-01-08T20:00:00.000Z',
+        repeatsDaily: true,
+        medicationIds: ['a'],
+      },
+      {
+        id: 'dose/08:00',
+        fireAt: '2027-01-09T08:00:00.000Z',
+        repeatsDaily: true,
+        medicationIds: ['a'],
+      },
     ]);
   });
 
@@ -41,7 +51,10 @@ describe('planDoseReminders', () => {
   it('plans one-offs up to the end date', () => {
     const medication = buildMedication({ regimen: { endDate: '2027-01-09' } });
 
-    expect(listIds('2027-01-08T07:00', [medication])).toEqual(['dose/08:00/2027-01-08', 'dose/08:00/2027-01-09']);
+    expect(listIds('2027-01-08T07:00', [medication])).toEqual([
+      'dose/08:00/2027-01-08',
+      'dose/08:00/2027-01-09',
+    ]);
   });
 
   it('plans nothing before a future start date', () => {
@@ -86,7 +99,9 @@ describe('planDoseReminders', () => {
   });
 
   it('reaches the next dose of a yearly schedule', () => {
-    const medication = buildMedication({ regimen: { scheduleType: 'interval', intervalDays: 365 } });
+    const medication = buildMedication({
+      regimen: { scheduleType: 'interval', intervalDays: 365 },
+    });
 
     expect(listIds('2027-01-01T09:00', [medication])).toEqual(['dose/08:00/2028-01-01']);
   });
@@ -94,7 +109,9 @@ describe('planDoseReminders', () => {
   it('switches to one-offs from tomorrow when the next dose is logged early', () => {
     const doseLogs = [buildDoseLog({ date: '2027-01-08' })];
 
-    expect(listIds('2027-01-08T07:00', [buildMedication()], doseLogs)[0]).toBe('dose/08:00/2027-01-09');
+    expect(listIds('2027-01-08T07:00', [buildMedication()], doseLogs)[0]).toBe(
+      'dose/08:00/2027-01-09'
+    );
   });
 
   it('keeps repeating when only past doses are logged', () => {

@@ -1,4 +1,9 @@
-import { buildAppointment, buildCheckIn, buildExperiment, buildMedication } from '@tests/support/builders';
+import {
+  buildAppointment,
+  buildCheckIn,
+  buildExperiment,
+  buildMedication,
+} from '@tests/support/builders';
 import { buildReminderSources } from '@tests/support/reminders';
 
 import { planReminders } from '../reminderPlan';
@@ -13,7 +18,10 @@ describe('the limit of 60', () => {
   const medications = [buildMedication({ regimen: { endDate: '2027-12-31' } })];
 
   it('is shared by doses and appointments', () => {
-    const plan = planFromRecords({ medications, appointments: [buildAppointment({ reminderOn: true })] });
+    const plan = planFromRecords({
+      medications,
+      appointments: [buildAppointment({ reminderOn: true })],
+    });
 
     expect(plan).toHaveLength(60);
     expect(plan.filter(({ kind }) => kind === 'dose')).toHaveLength(58);
@@ -27,7 +35,9 @@ describe('the limit of 60', () => {
   });
 
   it('holds exactly 60 doses without that request', () => {
-    const plan = planFromRecords({ medications: [buildMedication({ regimen: { endDate: '2027-03-09' } })] });
+    const plan = planFromRecords({
+      medications: [buildMedication({ regimen: { endDate: '2027-03-09' } })],
+    });
 
     expect(plan.filter(({ kind }) => kind === 'dose')).toHaveLength(60);
   });
@@ -50,9 +60,9 @@ describe('the check-in reminder', () => {
   });
 
   it('ignores a product check-in', () => {
-    expect(planFromRecords({ checkIns: [buildCheckIn({ type: 'product' })] }, settings)).toMatchObject([
-      { date: '2027-01-08' },
-    ]);
+    expect(
+      planFromRecords({ checkIns: [buildCheckIn({ type: 'product' })] }, settings)
+    ).toMatchObject([{ date: '2027-01-08' }]);
   });
 });
 
@@ -60,7 +70,9 @@ describe('the appointment reminder', () => {
   it('fires at 18:00 on the day before', () => {
     const appointments = [buildAppointment({ at: '2027-01-14T10:20:00.000Z', reminderOn: true })];
 
-    expect(planFromRecords({ appointments })).toMatchObject([{ fireAt: '2027-01-13T18:00:00.000Z' }]);
+    expect(planFromRecords({ appointments })).toMatchObject([
+      { fireAt: '2027-01-13T18:00:00.000Z' },
+    ]);
   });
 
   it.each([

@@ -1,4 +1,9 @@
-import { britishFormatter, buildAppointment, buildExperiment, buildMedication } from '@tests/support/builders';
+import {
+  britishFormatter,
+  buildAppointment,
+  buildExperiment,
+  buildMedication,
+} from '@tests/support/builders';
 import { buildReminderSources } from '@tests/support/reminders';
 
 import { DEFAULT_SETTINGS } from '../../settings/settings';
@@ -10,8 +15,16 @@ import { getNotificationText } from '../reminderText';
 function getTextsByKind(showsNamesInReminders: boolean) {
   const sources = buildReminderSources(
     {
-      medications: [buildMedication({ id: 'a', name: 'Sertraline', regimen: { endDate: '2027-12-31' } })],
-      appointments: [buildAppointment({ clinicianType: 'Psychiatrist', location: 'Elm Clinic', reminderOn: true })],
+      medications: [
+        buildMedication({ id: 'a', name: 'Sertraline', regimen: { endDate: '2027-12-31' } }),
+      ],
+      appointments: [
+        buildAppointment({
+          clinicianType: 'Psychiatrist',
+          location: 'Elm Clinic',
+          reminderOn: true,
+        }),
+      ],
       experiments: [buildExperiment({ template: 'Does magnesium change sleep?' })],
     },
     {
@@ -19,7 +32,14 @@ function getTextsByKind(showsNamesInReminders: boolean) {
       isPro: true,
       checkInReminderTime: '20:00',
       testReminderAt: '2027-01-08T09:00:05.000Z',
-      snoozes: [{ medicationId: 'a', date: '2027-01-08', time: '08:00', fireAt: '2027-01-08T09:10:00.000Z' }],
+      snoozes: [
+        {
+          medicationId: 'a',
+          date: '2027-01-08',
+          time: '08:00',
+          fireAt: '2027-01-08T09:10:00.000Z',
+        },
+      ],
     }
   );
   return new Map(
@@ -31,12 +51,15 @@ function getTextsByKind(showsNamesInReminders: boolean) {
 }
 
 describe('getNotificationText', () => {
-  it.each(reminderSchema.shape.kind.options)('has no name in a %s notification by default', kind => {
-    const text = getTextsByKind(DEFAULT_SETTINGS.showsNamesInReminders).get(kind);
+  it.each(reminderSchema.shape.kind.options)(
+    'has no name in a %s notification by default',
+    kind => {
+      const text = getTextsByKind(DEFAULT_SETTINGS.showsNamesInReminders).get(kind);
 
-    expect(text).toBeDefined();
-    expect(JSON.stringify(text)).not.toMatch(/Sertraline|Psychiatrist|Elm Clinic|magnesium/);
-  });
+      expect(text).toBeDefined();
+      expect(JSON.stringify(text)).not.toMatch(/Sertraline|Psychiatrist|Elm Clinic|magnesium/);
+    }
+  );
 
   it.each([
     ['dose', 'Your 08:00 dose', 'Sertraline'],

@@ -7,7 +7,9 @@ import { serializePayload } from '../notificationPayload';
 import type { NotificationEvent } from '../ReminderScheduler';
 
 jest.mock('@notifee/react-native', () =>
-  jest.requireActual<{ loadNotifee: () => unknown }>('@tests/support/notifeeNativeModule').loadNotifee()
+  jest
+    .requireActual<{ loadNotifee: () => unknown }>('@tests/support/notifeeNativeModule')
+    .loadNotifee()
 );
 
 describe.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('events from %s', methodName => {
@@ -18,13 +20,21 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('events from 
     createNotifeeScheduler().setEventHandler(event => Promise.resolve(void events.push(event)));
 
     const notification = { id: reminder.id, data: serializePayload(reminder) };
-    await registerObserver.mock.lastCall?.[0]({ type, detail: { notification, pressAction: { id: actionId } } });
+    await registerObserver.mock.lastCall?.[0]({
+      type,
+      detail: { notification, pressAction: { id: actionId } },
+    });
     return events;
   }
 
-  it.each(['taken', 'skipped', 'snooze'])('passes on the %s action with its reminder', async action => {
-    expect(await emitEvent(EventType.ACTION_PRESS, action)).toEqual([{ type: 'actionPressed', reminder, action }]);
-  });
+  it.each(['taken', 'skipped', 'snooze'])(
+    'passes on the %s action with its reminder',
+    async action => {
+      expect(await emitEvent(EventType.ACTION_PRESS, action)).toEqual([
+        { type: 'actionPressed', reminder, action },
+      ]);
+    }
+  );
 
   it('passes on a tap', async () => {
     expect(await emitEvent(EventType.PRESS)).toEqual([{ type: 'pressed' }]);

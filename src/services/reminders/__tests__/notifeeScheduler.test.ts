@@ -14,7 +14,9 @@ import { DOSE_REMINDER, notifeeNativeModule as native } from '@tests/support/not
 import { createNotifeeScheduler } from '../notifeeScheduler';
 
 jest.mock('@notifee/react-native', () =>
-  jest.requireActual<{ loadNotifee: () => unknown }>('@tests/support/notifeeNativeModule').loadNotifee()
+  jest
+    .requireActual<{ loadNotifee: () => unknown }>('@tests/support/notifeeNativeModule')
+    .loadNotifee()
 );
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
@@ -22,7 +24,10 @@ const scheduler = createNotifeeScheduler();
 const isAndroid = Platform.OS === 'android';
 
 /** Returns the arguments that reach the native module, after notifee's own validation. */
-async function scheduleReminder(overrides: Partial<Reminder> = {}, { isExact = true, body = 'Body' } = {}) {
+async function scheduleReminder(
+  overrides: Partial<Reminder> = {},
+  { isExact = true, body = 'Body' } = {}
+) {
   const reminder = { ...DOSE_REMINDER, ...overrides };
   await scheduler.scheduleNotification({ reminder, title: 'Title', body }, { isExact });
   const [notification, trigger] = native.createTriggerNotification.mock.lastCall ?? [];
@@ -36,7 +41,9 @@ describe('configureNotifications', () => {
     await scheduler.configureNotifications();
 
     expect(native.createChannel.mock.calls).toMatchObject(
-      isAndroid ? [[{ id: 'reminders-v1', sound: 'default', importance: AndroidImportance.HIGH }]] : []
+      isAndroid
+        ? [[{ id: 'reminders-v1', sound: 'default', importance: AndroidImportance.HIGH }]]
+        : []
     );
   });
 
@@ -45,7 +52,9 @@ describe('configureNotifications', () => {
 
     await scheduler.configureNotifications();
 
-    expect(native.setNotificationCategories.mock.calls).toMatchObject(isAndroid ? [] : [[[{ id: 'dose', actions }]]]);
+    expect(native.setNotificationCategories.mock.calls).toMatchObject(
+      isAndroid ? [] : [[[{ id: 'dose', actions }]]]
+    );
   });
 });
 
@@ -88,16 +97,22 @@ describe('scheduleNotification', () => {
   it.each([
     [true, RepeatFrequency.DAILY],
     [false, RepeatFrequency.NONE],
-  ])('sets the timestamp and frequency when repeatsDaily is %s', async (repeatsDaily, repeatFrequency) => {
-    const { trigger } = await scheduleReminder({ repeatsDaily });
+  ])(
+    'sets the timestamp and frequency when repeatsDaily is %s',
+    async (repeatsDaily, repeatFrequency) => {
+      const { trigger } = await scheduleReminder({ repeatsDaily });
 
-    expect(trigger).toMatchObject({ timestamp: Date.UTC(2127, 0, 8, 8), repeatFrequency });
-  });
+      expect(trigger).toMatchObject({ timestamp: Date.UTC(2127, 0, 8, 8), repeatFrequency });
+    }
+  );
 
   it('rejects a past fireAt instead of throwing synchronously', async () => {
     const reminder = { ...DOSE_REMINDER, fireAt: '2020-01-01T08:00:00.000Z' };
 
-    const result = scheduler.scheduleNotification({ reminder, title: '', body: '' }, { isExact: true });
+    const result = scheduler.scheduleNotification(
+      { reminder, title: '', body: '' },
+      { isExact: true }
+    );
 
     await expect(result).rejects.toThrow('must be in the future');
   });
@@ -107,11 +122,15 @@ describe('listPendingNotifications', () => {
   it('returns the reminder that was scheduled', async () => {
     native.getTriggerNotifications.mockResolvedValueOnce([await scheduleReminder()]);
 
-    expect(await scheduler.listPendingNotifications()).toEqual([{ id: 'dose/08:00', reminder: DOSE_REMINDER }]);
+    expect(await scheduler.listPendingNotifications()).toEqual([
+      { id: 'dose/08:00', reminder: DOSE_REMINDER },
+    ]);
   });
 
   it('returns a null reminder for an invalid payload', async () => {
-    native.getTriggerNotifications.mockResolvedValueOnce([{ notification: { id: 'other', data: { reminder: '{' } } }]);
+    native.getTriggerNotifications.mockResolvedValueOnce([
+      { notification: { id: 'other', data: { reminder: '{' } } },
+    ]);
 
     expect(await scheduler.listPendingNotifications()).toEqual([{ id: 'other', reminder: null }]);
   });
@@ -133,7 +152,9 @@ describe('getAccess', () => {
   });
 
   it('reports channel, alarm and battery restrictions on Android only', async () => {
-    native.getNotificationSettings.mockResolvedValueOnce({ android: { alarm: AndroidNotificationSetting.DISABLED } });
+    native.getNotificationSettings.mockResolvedValueOnce({
+      android: { alarm: AndroidNotificationSetting.DISABLED },
+    });
     native.isChannelBlocked.mockResolvedValueOnce(true);
     native.isBatteryOptimizationEnabled.mockResolvedValueOnce(true);
 
@@ -151,10 +172,13 @@ describe('openSystemSettings', () => {
     ['channel', 'openNotificationSettings', ['reminders-v1']],
     ['exactAlarms', 'openAlarmPermissionSettings', []],
     ['battery', 'openBatteryOptimizationSettings', []],
-  ] as const)('opens the %s page on Android and the app settings on iOS', async (page, methodName, args) => {
-    await scheduler.openSystemSettings(page);
+  ] as const)(
+    'opens the %s page on Android and the app settings on iOS',
+    async (page, methodName, args) => {
+      await scheduler.openSystemSettings(page);
 
-    expect(native[methodName].mock.calls).toEqual(isAndroid ? [args] : []);
-    expect(openSettings).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
-  });
+      expect(native[methodName].mock.calls).toEqual(isAndroid ? [args] : []);
+      expect(openSettings).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+    }
+  );
 });
