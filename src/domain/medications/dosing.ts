@@ -74,3 +74,10 @@ export function haveSameSchedule(left: Dosing, right: Dosing): boolean {
 export function haveSameDosing(left: Dosing, right: Dosing): boolean {
   return haveSameAmounts(left, right) && haveSameSchedule(left, right);
 }
+
+/** Keeps the regimens that have the amounts and schedule of `dosing`, in any phase. */
+export function filterByDosing(regimens: readonly Regimen[], dosing: Dosing): Regimen[] {
+  return regimens.filter(regimen =>
+    haveSameDosing(regimen, { ...dosing, anchorDate: regimen.anchorDate })
+  );
+}

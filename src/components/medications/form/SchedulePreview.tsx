@@ -2,6 +2,7 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { Card, RowContent } from '@/components/common';
 import { describeNextDoses } from '@/domain/doses/doseLogText';
+import { filterByDosing } from '@/domain/medications/dosing';
 import { dosingFormSchema, type DosingValues } from '@/domain/medications/forms/dosingForm';
 import { toDosing } from '@/domain/medications/forms/dosingValues';
 import type { Regimen } from '@/domain/medications/medication';
@@ -16,7 +17,7 @@ interface SchedulePreviewProps<Values extends DosingValues> {
   buildRegimens: (values: Values) => Regimen[];
 }
 
-/** States the form's schedule in a sentence, with the next doses. Hidden while it is invalid. */
+/** States the form's dosing in a sentence, with its next doses. Hidden while it is invalid. */
 export const SchedulePreview = <Values extends DosingValues>({
   control,
   buildRegimens,
@@ -28,15 +29,17 @@ export const SchedulePreview = <Values extends DosingValues>({
   if (!dosingFormSchema.safeParse(values).success) return null;
 
   const { startDate, endDate } = values;
+  const dosing = toDosing(values, startDate);
+  const regimens = filterByDosing(buildRegimens(values), dosing);
   return (
     <Card>
       <RowContent
         icon="calendar-outline"
-        title={describeRegimen({ ...toDosing(values, startDate), startDate, endDate }, formatter)}
+        title={describeRegimen({ ...dosing, startDate, endDate }, formatter)}
         subtitle={
           values.scheduleType === 'prn'
             ? 'Record each dose from Today.'
-            : describeNextDoses(buildRegimens(values), new Date(now), formatter)
+            : describeNextDoses(regimens, new Date(now), formatter)
         }
       />
     </Card>

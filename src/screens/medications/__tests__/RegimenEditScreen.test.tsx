@@ -27,6 +27,15 @@ describe('RegimenEditScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('previews a planned amount from its start date, not from today', async () => {
+    await openMedicationDetail(buildMedication());
+
+    await pressButton('Plan a change');
+    await enterText('Amount', '2');
+
+    expect(screen.getByText(/^Next doses: Fri 15 Jan, 08:00/)).toBeOnTheScreen();
+  });
+
   it('refuses a planned change that changes nothing', async () => {
     await openMedicationDetail(buildMedication());
 
