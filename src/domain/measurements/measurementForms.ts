@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { formatDecimal } from '@/utils/text';
-
 import { createRequiredTextSchema, createTextSchema, NAME_MAX_LENGTH } from '../forms/fieldSchemas';
-import { isAmbiguousDecimal, parseDecimal } from '../numbers/parseDecimal';
+import { formatEditableDecimal, isAmbiguousDecimal, parseDecimal } from '../numbers/parseDecimal';
 import type { LocalDate } from '../time/localDate';
 import { localDateSchema } from '../time/timeSchemas';
 
@@ -133,10 +131,9 @@ export function createMeasurementFormSchema(maximumDate: LocalDate) {
     });
 }
 
-/** Appends a zero to a value such as 1.234, which the form would reject as ambiguous. */
 function formatInputNumber(value: number | null): string {
-  const text = value === null ? '' : formatDecimal(value);
-  return isAmbiguousDecimal(removeMinusSign(text)) ? `${text}0` : text;
+  if (value === null) return '';
+  return (value < 0 ? '-' : '') + formatEditableDecimal(Math.abs(value));
 }
 
 /** Returns an empty form. It takes the kind, name and unit of `template`, when given. */

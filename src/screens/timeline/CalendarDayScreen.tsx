@@ -1,5 +1,6 @@
 import type React from 'react';
 
+import { AddDoseButton } from '@/components/calendar/AddDoseButton';
 import { DayCheckInCard } from '@/components/calendar/DayCheckInCard';
 import { DayDoses } from '@/components/calendar/DayDoses';
 import { EntrySection } from '@/components/calendar/EntrySection';
@@ -47,6 +48,7 @@ const CalendarDayScreen: React.FC<AppScreenProps<'CalendarDay'>> = ({ navigation
       <DayCheckInCard date={date} />
       {date <= today && (
         <ButtonRow>
+          <AddDoseButton date={date} />
           <Button
             variant="secondary"
             icon="add"

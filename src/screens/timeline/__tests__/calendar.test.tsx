@@ -74,6 +74,17 @@ describe('CalendarDayScreen', () => {
     expect(screen.getByLabelText('Monday 4 January, Light flow, Check-in')).toBeOnTheScreen();
   });
 
+  it('adds a dose to a past day', async () => {
+    await renderCalendar({ records: { medications: [buildMedication()] } });
+    await pressButton('Monday 4 January');
+
+    await pressButton('Add a dose');
+    await pressButton('Levothyroxine');
+    await pressButton('Save');
+
+    expect(screen.getByText('08:00 · Taken at 08:00 · 1 tablet')).toBeOnTheScreen();
+  });
+
   it('offers no check-in for a future day', async () => {
     await renderCalendar();
 
