@@ -5,6 +5,7 @@ import { AppText, Card, Icon, Touchable } from '@/components/common';
 import { formatTags } from '@/domain/timeline/tags';
 import type { TimelineEntry } from '@/domain/timeline/timelineEntry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { COLORS, SPACING } from '@/theme';
 import { joinParts } from '@/utils/text';
 
@@ -34,6 +35,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
   isSelected,
 }) => {
   const { formatDate, formatWeekdayAndDay } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const isGrouped = variant === 'grouped';
   const isCheckbox = isSelected !== undefined;
   const fullDate = formatDate(event.localDate, event.datePrecision);
@@ -53,7 +55,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
       onPress={() => onPress(event.id)}
       style={styles.row}
     >
-      <EventMarker event={event} hasRail={isGrouped} />
+      {!isLargeText && <EventMarker event={event} hasRail={isGrouped} />}
       <Card
         style={[
           styles.card,

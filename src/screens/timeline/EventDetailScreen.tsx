@@ -32,8 +32,8 @@ const EventDetail: React.FC<EventDetailProps> = ({ event }) => {
         value={event.flagged}
         onChange={isFlagged => void dispatch(setEventFlag(event, isFlagged))}
       />
-      <MedicationUsageCard date={event} />
       <BringUpButton eventId={event.id} />
+      <MedicationUsageCard date={event} />
       <Button variant="destructive" icon="trash-outline" label="Delete" onPress={deleteEntry} />
     </Screen>
   );
