@@ -4,7 +4,7 @@ import { parseBackup } from '@/domain/backup/parseBackup';
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 import { toRecordArrays } from '@/domain/records/records';
 import { toLocalDate } from '@/domain/time/localDate';
-import type { FileService, PickedFile } from '@/services/files/FileService';
+import type { OutgoingFile, PickedFile } from '@/services/files/FileService';
 import { decodeUtf8 } from '@/utils/decodeUtf8';
 import type { ProgressListener } from '@/utils/slicedTask';
 
@@ -36,15 +36,10 @@ export async function readBackupFile(
   }
 }
 
-export async function shareBackupFile(
-  files: FileService,
-  state: PersistedState,
-  now: Date,
-  onProgress?: ProgressListener
-): Promise<void> {
-  await files.shareFile({
+export async function buildBackupFile(state: PersistedState, now: Date, onProgress?: ProgressListener): Promise<OutgoingFile> {
+  return {
     name: `perennial-backup-${toLocalDate(now)}.json`,
     mimeType: 'application/json',
     parts: await serializeBackup(toRecordArrays(state), state.settings, now, onProgress),
-  });
+  };
 }

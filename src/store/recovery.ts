@@ -1,6 +1,8 @@
 import type { RestoreMode, RestorePlan } from '@/domain/backup/restorePlan';
 import type { Services } from '@/services/Services';
+import type { ProgressListener } from '@/utils/slicedTask';
 
+import { buildBackupFile } from './backupFiles';
 import type { PersistedState } from './persistedState';
 import { salvageState } from './persistence/salvageState';
 import { getInitialState } from './rootReducer';
@@ -22,6 +24,12 @@ export async function unlockReadableState({
   );
   const isLocked = !isAppLockKnownOff && (await security.hasDeviceLock());
   return isLocked && !(await security.authenticateOwner()) ? null : state;
+}
+
+/** The file has its own name, so that it cannot overwrite a complete backup of the same day. */
+export async function shareReadableState({ clock, files }: Services, state: PersistedState, onProgress: ProgressListener): Promise<void> {
+  const file = await buildBackupFile(state, clock.getNow(), onProgress);
+  await files.shareFile({ ...file, name: file.name.replace('.json', '-recovered.json') });
 }
 
 export function buildRecoveredState(

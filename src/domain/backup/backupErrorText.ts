@@ -16,7 +16,7 @@ const MESSAGES: Record<BackupErrorCode, string> = {
     'This file is not UTF-8 text. Choose the backup as it was exported, or save it again as UTF-8.',
   not_json: 'This is not a JSON file. Look for a file whose name starts with “perennial-backup”.',
   truncated: 'This file is cut short or damaged. Copy or download it again.',
-  missing_version: 'This file has no backup version number, so it is not a Perennial backup.',
+  missing_version: 'This file has no backup version number that Perennial can read.',
   newer_version:
     'This backup was made by a newer version of Perennial. Update the app and try again.',
   invalid_structure: 'Part of this backup cannot be read.',

@@ -1,11 +1,11 @@
 import type React from 'react';
 
 import { RestoreFlow } from '@/components/backup/RestoreFlow';
-import { IconButton, Screen } from '@/components/common';
+import type { Exporter } from '@/components/backup/useExport';
+import { Banner, IconButton, Screen } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
-import { shareBackupFile } from '@/store/backupFiles';
 import type { PersistedState } from '@/store/persistedState';
-import { buildRecoveredState } from '@/store/recovery';
+import { buildRecoveredState, shareReadableState, unlockReadableState } from '@/store/recovery';
 
 interface RecoveryRestoreScreenProps {
   readableState: PersistedState;
@@ -18,19 +18,27 @@ const RecoveryRestoreScreen: React.FC<RecoveryRestoreScreenProps> = ({
   onRestore,
   onClose,
 }) => {
-  const { clock, files } = useServices();
+  const services = useServices();
+
+  // No app lock covers this screen while it stays open, so each export asks for the device lock.
+  const handleExport: Exporter = async onProgress => {
+    const state = await unlockReadableState(services);
+    if (!state) throw new Error('authenticateOwner resolved to false');
+    await shareReadableState(services, state, onProgress);
+  };
+
   return (
     <Screen
       variant="root"
       title="Restore"
-      subtitle="Unreadable data is then removed"
       actions={<IconButton icon="close" label="Close" onPress={onClose} />}
     >
+      <Banner variant="warning" title="Restoring removes the data that cannot be read" />
       <RestoreFlow
         getLocalRecords={() => readableState}
-        onExport={onProgress => shareBackupFile(files, readableState, clock.getNow(), onProgress)}
+        onExport={handleExport}
         onRestore={(plan, mode) =>
-          onRestore(buildRecoveredState(readableState, plan, mode, clock.getNow()))
+          onRestore(buildRecoveredState(readableState, plan, mode, services.clock.getNow()))
         }
       />
     </Screen>

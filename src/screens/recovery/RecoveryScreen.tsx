@@ -7,9 +7,8 @@ import { AppText, Banner, Button, Card, RowContent, Screen } from '@/components/
 import { countStoredRecords } from '@/domain/backup/backup';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { shareBackupFile } from '@/store/backupFiles';
 import type { PersistedState } from '@/store/persistedState';
-import { unlockReadableState } from '@/store/recovery';
+import { shareReadableState, unlockReadableState } from '@/store/recovery';
 import { COLORS } from '@/theme';
 import { formatCount } from '@/utils/text';
 
@@ -53,7 +52,7 @@ const RecoveryScreen: React.FC<RecoveryScreenProps> = ({ onRetry, onRestore }) =
     if (!state) return;
     setNotice({ title: `${formatCount(countStoredRecords(state), 'record')} could be read` });
     await runExport(onProgress =>
-      shareBackupFile(services.files, state, services.clock.getNow(), onProgress)
+      shareReadableState(services, state, onProgress)
     );
   });
   const [handleOpenRestore, isOpeningRestore] = useAsyncAction(async () =>

@@ -3,7 +3,7 @@ import type { DateFormatter } from '@/domain/time/dateFormatter';
 import { toLocalDate } from '@/domain/time/localDate';
 import type { ProgressListener } from '@/utils/slicedTask';
 
-import { shareBackupFile } from '../backupFiles';
+import { buildBackupFile } from '../backupFiles';
 import { backupExported, exportPromptDismissed } from '../slices/backupStatusSlice';
 import type { AppThunk } from '../types';
 
@@ -13,7 +13,7 @@ import { commitState, type SaveThunk } from './saveThunks';
 export function exportBackup(onProgress?: ProgressListener): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, files }) => {
     const now = clock.getNow();
-    await shareBackupFile(files, getState(), now, onProgress);
+    await files.shareFile(await buildBackupFile(getState(), now, onProgress));
     dispatch(backupExported(now.toISOString()));
     await dispatch(commitState());
   };

@@ -7,7 +7,7 @@ import { commitState } from '@/store/thunks/saveThunks';
 import { chooseBackupFile, readLastSharedText } from '@tests/support/backupInteractions';
 import { buildBackupText, damagePartition } from '@tests/support/backups';
 import { buildCheckIn } from '@tests/support/builders';
-import { pressButton } from '@tests/support/interactions';
+import { pressButton, runAndSettle } from '@tests/support/interactions';
 import { openStore, readStoredRecords } from '@tests/support/openStore';
 import { launchApp } from '@tests/support/renderApp';
 
@@ -48,6 +48,26 @@ describe('RecoveryScreen', () => {
     expect(await screen.findByText('1 record could be read')).toBeOnTheScreen();
     expect((await parseBackup(readLastSharedText(services))).checkIns).toEqual([januaryCheckIn]);
     expect(services.storage.values).toEqual(damagedValues);
+  });
+
+  it('names that export differently from a complete backup', async () => {
+    const { services } = await launchDamagedApp();
+
+    await pressButton('Export what is readable');
+
+    expect(services.files.sharedFiles).toMatchObject([{ name: 'perennial-backup-2027-01-08-recovered.json' }]);
+  });
+
+  it('asks for the device lock again on "Export first"', async () => {
+    const { services } = await launchDamagedApp({ isAppLockEnabled: true });
+    await chooseBackupFile(services, await buildBackupText({}));
+    services.security.isOwnerPresent = false;
+
+    await pressButton('Replace all');
+    await runAndSettle(() => services.dialogs.pressButton('Export first'));
+
+    expect(await screen.findByText('The file could not be exported')).toBeOnTheScreen();
+    expect(services.files.sharedFiles).toEqual([]);
   });
 
   it('merges a backup with the readable records and opens the app', async () => {
