@@ -36,7 +36,11 @@ export async function readBackupFile(
   }
 }
 
-export async function buildBackupFile(state: PersistedState, now: Date, onProgress?: ProgressListener): Promise<OutgoingFile> {
+export async function buildBackupFile(
+  state: PersistedState,
+  now: Date,
+  onProgress?: ProgressListener
+): Promise<OutgoingFile> {
   return {
     name: `perennial-backup-${toLocalDate(now)}.json`,
     mimeType: 'application/json',

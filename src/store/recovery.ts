@@ -27,7 +27,11 @@ export async function unlockReadableState({
 }
 
 /** The file has its own name, so that it cannot overwrite a complete backup of the same day. */
-export async function shareReadableState({ clock, files }: Services, state: PersistedState, onProgress: ProgressListener): Promise<void> {
+export async function shareReadableState(
+  { clock, files }: Services,
+  state: PersistedState,
+  onProgress: ProgressListener
+): Promise<void> {
   const file = await buildBackupFile(state, clock.getNow(), onProgress);
   await files.shareFile({ ...file, name: file.name.replace('.json', '-recovered.json') });
 }

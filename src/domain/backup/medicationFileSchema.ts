@@ -8,7 +8,7 @@ import {
   type Medication,
   type Regimen,
 } from '../medications/medication';
-import type { Instant } from '../time/localDate';
+import { toLocalDate, type Instant, type LocalDate } from '../time/localDate';
 
 /** `problem` completes the sentence that she reads, after the name of the field. */
 function toIssueOptions(fieldName: string, problem: string) {
@@ -53,8 +53,14 @@ const regimenFileSchema = regimenSchema
   );
 
 /** A medication without `regimens` is read as the single regimen in its top-level fields. */
-function addDefaultRegimens(value: unknown): unknown {
-  return isJsonObject(value) ? { regimens: [value], ...value } : value;
+function addDefaultRegimens(value: unknown, exportDate: LocalDate): unknown {
+  if (!isJsonObject(value)) return value;
+  const regimen = { ...value };
+  if (value.status === 'stopped' && value.endDate === null) {
+    // An open regimen would read as still being taken. She had stopped by the day of the export.
+    regimen.endDate = String(value.startDate) > exportDate ? value.startDate : exportDate;
+  }
+  return { regimens: [regimen], ...value };
 }
 
 export function createMedicationFileSchema(exportedAt: Instant): z.ZodType<Medication> {
@@ -63,7 +69,7 @@ export function createMedicationFileSchema(exportedAt: Instant): z.ZodType<Medic
     .min(1)
     .refine(areRegimensOrdered, { params: { problem: 'overlap or are out of order' } });
   return z.preprocess(
-    addDefaultRegimens,
+    value => addDefaultRegimens(value, toLocalDate(new Date(exportedAt))),
     medicationSchema
       .extend({ regimens: regimensSchema })
       .partial({ updatedAt: true, trackingStartedAt: true, stopReason: true, supplyCount: true })

@@ -51,9 +51,7 @@ const RecoveryScreen: React.FC<RecoveryScreenProps> = ({ onRetry, onRestore }) =
     const state = await readState();
     if (!state) return;
     setNotice({ title: `${formatCount(countStoredRecords(state), 'record')} could be read` });
-    await runExport(onProgress =>
-      shareReadableState(services, state, onProgress)
-    );
+    await runExport(onProgress => shareReadableState(services, state, onProgress));
   });
   const [handleOpenRestore, isOpeningRestore] = useAsyncAction(async () =>
     setStateToRestoreInto(await readState())

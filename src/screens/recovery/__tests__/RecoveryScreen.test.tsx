@@ -55,7 +55,9 @@ describe('RecoveryScreen', () => {
 
     await pressButton('Export what is readable');
 
-    expect(services.files.sharedFiles).toMatchObject([{ name: 'perennial-backup-2027-01-08-recovered.json' }]);
+    expect(services.files.sharedFiles).toMatchObject([
+      { name: 'perennial-backup-2027-01-08-recovered.json' },
+    ]);
   });
 
   it('asks for the device lock again on "Export first"', async () => {
