@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { createRequiredTextSchema, createTextSchema, NAME_MAX_LENGTH } from '../forms/fieldSchemas';
-import { formatEditableDecimal, isAmbiguousDecimal, parseDecimal } from '../numbers/parseDecimal';
+import {
+  describeAmbiguousDecimal,
+  formatEditableDecimal,
+  isAmbiguousDecimal,
+  parseDecimal,
+} from '../numbers/parseDecimal';
 import type { LocalDate } from '../time/localDate';
 import { localDateSchema } from '../time/timeSchemas';
 
@@ -38,7 +43,7 @@ function removeMinusSign(text: string): string {
 
 function describeInvalidNumber(text: string, example: string): string {
   if (!isAmbiguousDecimal(removeMinusSign(text))) return `Enter a number, such as ${example}.`;
-  return `This can be read two ways. Type ${text.replace(/[.,]/, '')} for a whole number or ${text}0 for a decimal.`;
+  return describeAmbiguousDecimal(text);
 }
 
 function parseSignedDecimal(text: string): number | null {

@@ -40,7 +40,7 @@ describe('createMeasurementFormSchema', () => {
     [
       { kind: 'lab', labName: 'B12', labValue: '1,250' },
       'labValue',
-      'This can be read two ways. Type 1250 for a whole number or 1,2500 for a decimal.',
+      '“1,250” can be read two ways. Type 1250 or 1.25.',
     ],
     [
       { kind: 'bloodPressure', systolic: '', diastolic: '80' },
