@@ -22,7 +22,7 @@ import type { MeasurementFields } from './measurementChanges';
 const UNIT_MAX_LENGTH = 20;
 const MAX_WEIGHT_OR_PRESSURE = 999;
 const MAX_LAB_MAGNITUDE = 999_999_999;
-const MINUS_SIGN_PATTERN = /^[-−–]/;
+const NEGATIVE_DECIMAL_PATTERN = /^[-−–](\d*[.,])?\d+$/;
 
 /** The inputs of every kind, so that switching `kind` keeps what she has typed. */
 export interface MeasurementFormValues {
@@ -37,18 +37,15 @@ export interface MeasurementFormValues {
   labUnit: string;
 }
 
-function removeMinusSign(text: string): string {
-  return text.replace(MINUS_SIGN_PATTERN, '');
-}
-
 function describeInvalidNumber(text: string, example: string): string {
-  if (!isAmbiguousDecimal(removeMinusSign(text))) return `Enter a number, such as ${example}.`;
+  if (!isAmbiguousDecimal(text)) return `Enter a number, such as ${example}.`;
   return describeAmbiguousDecimal(text);
 }
 
+/** A negative result is a score near zero, so its separator is always a decimal separator. */
 function parseSignedDecimal(text: string): number | null {
-  const magnitude = parseDecimal(removeMinusSign(text));
-  return magnitude !== null && MINUS_SIGN_PATTERN.test(text) ? -magnitude : magnitude;
+  if (!NEGATIVE_DECIMAL_PATTERN.test(text)) return parseDecimal(text);
+  return -Number(text.slice(1).replace(',', '.'));
 }
 
 function createNumberSchema(example: string, maximumMagnitude: number) {
@@ -137,8 +134,7 @@ export function createMeasurementFormSchema(maximumDate: LocalDate) {
 }
 
 function formatInputNumber(value: number | null): string {
-  if (value === null) return '';
-  return (value < 0 ? '-' : '') + formatEditableDecimal(Math.abs(value));
+  return value === null ? '' : formatEditableDecimal(value);
 }
 
 /** Returns an empty form. It takes the kind, name and unit of `template`, when given. */

@@ -26,6 +26,7 @@ describe('createMeasurementFormSchema', () => {
     ['0', 0],
     ['0,012', 0.012],
     ['-2,5', -2.5],
+    ['-1.234', -1.234],
     ['1.2340', 1.234],
   ])('parses the lab result "%s" as %d', (labValue, expectedValue) => {
     expect(parseForm({ kind: 'lab', labName: 'TSH', labValue }).data?.value).toBe(expectedValue);
