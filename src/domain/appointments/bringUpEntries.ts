@@ -7,6 +7,7 @@ import {
   type TimelineEntry,
 } from '../timeline/timelineEntry';
 import type { TimelineEvent } from '../timeline/timelineEvent';
+import { createMonthReader, EMPTY_FILTER } from '../timeline/timelineFilter';
 
 type EventQuery = (events: RecordCollections['events']) => TimelineEvent[];
 
@@ -33,4 +34,20 @@ export function listBringUpEntries(
   return sortNewestFirst(getEventQuery(eventIds)(events)).map(event =>
     resolveTimelineEntry(event, sources)
   );
+}
+
+/** Lists one array of flagged events for each month that has any. */
+const listFlaggedEventsByMonth = createMonthlyQuery<TimelineEvent, TimelineEvent[]>(events => {
+  const flaggedEvents = events.filter(({ flagged }) => flagged);
+  return flaggedEvents.length > 0 ? [flaggedEvents] : [];
+});
+
+/** Lists every flagged entry that matches `query`, newest first. */
+export function searchFlaggedEntries(
+  events: RecordCollections['events'],
+  sources: EntrySources,
+  query: string
+): TimelineEntry[] {
+  const readMonth = createMonthReader({ ...EMPTY_FILTER, query }, sources);
+  return listFlaggedEventsByMonth(events).reverse().flatMap(readMonth);
 }

@@ -13,10 +13,11 @@ import {
 } from '@/components/common';
 import { TimelineEntryRow } from '@/components/timeline/TimelineEntryRow';
 import type { TimelineEntry } from '@/domain/timeline/timelineEntry';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppointment } from '@/hooks/useAppointment';
 import { useTimelineEntries } from '@/hooks/useTimelineEntries';
 import type { AppScreenProps } from '@/navigation/types';
+import { selectFlaggedEntries } from '@/store/selectors/appointmentSelectors';
 import { toggleAppointmentEvent } from '@/store/thunks/appointmentThunks';
 import { GUTTER, SPACING } from '@/theme';
 
@@ -32,17 +33,13 @@ const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ naviga
   const contentInsets = useContentInsets();
   const eventIds = useAppointment(appointmentId)?.eventIds ?? [];
   const [query, setQuery] = useState('');
-  const flaggedResults = useTimelineEntries({ query, isFlaggedOnly: true });
-  const allResults = useTimelineEntries({ query });
-  // Flagged entries are listed first, so their pages load first.
-  const { isSearching, loadMore } = flaggedResults.hasMore ? flaggedResults : allResults;
+  const flaggedEntries = useAppSelector(state => selectFlaggedEntries(state, query));
+  const { entries, isSearching, loadMore } = useTimelineEntries({ query });
 
   const isSelectable = ({ event }: TimelineEntry) => event.refId !== appointmentId;
-  const otherEntries = flaggedResults.hasMore
-    ? []
-    : allResults.entries.filter(({ event }) => !event.flagged);
+  const otherEntries = entries.filter(({ event }) => !event.flagged);
   const sections = [
-    { key: 'Flagged', data: flaggedResults.entries.filter(isSelectable) },
+    { key: 'Flagged', data: flaggedEntries.filter(isSelectable) },
     { key: 'Timeline', data: otherEntries.filter(isSelectable) },
   ].filter(section => section.data.length > 0);
 

@@ -5,7 +5,7 @@ import {
   findNextAppointment,
   partitionAppointments,
 } from '@/domain/appointments/appointmentLists';
-import { listBringUpEntries } from '@/domain/appointments/bringUpEntries';
+import { listBringUpEntries, searchFlaggedEntries } from '@/domain/appointments/bringUpEntries';
 
 import type { RootState } from '../rootReducer';
 
@@ -30,4 +30,9 @@ export const selectAppointmentAwaitingOutcome = (state: RootState) =>
 export const selectBringUpEntries = createSelector(
   [selectEvents, selectEntrySources, (_state: RootState, eventIds: readonly string[]) => eventIds],
   listBringUpEntries
+);
+
+export const selectFlaggedEntries = createSelector(
+  [selectEvents, selectEntrySources, (_state: RootState, query: string) => query],
+  searchFlaggedEntries
 );
