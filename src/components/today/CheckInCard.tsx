@@ -2,6 +2,7 @@ import type React from 'react';
 import { View } from 'react-native';
 
 import { AppText, Card, LinkRow, RatingScale } from '@/components/common';
+import type { CheckInAnswers } from '@/domain/checkIns/checkIn';
 import { describeCheckIn, RATING_WORDS } from '@/domain/checkIns/checkInText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -9,25 +10,34 @@ import { selectDailyCheckIn } from '@/store/selectors/checkInSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 import { saveDailyCheckIn } from '@/store/thunks/checkInThunks';
 
+function hasOnlyMood(checkIn: CheckInAnswers): boolean {
+  return describeCheckIn({ ...checkIn, mood: null }).length === 0;
+}
+
+/** The mood scale stays until the check-in holds more, so one tap corrects a mis-tapped mood. */
 export const CheckInCard: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const date = useAppSelector(selectToday);
   const checkIn = useAppSelector(state => selectDailyCheckIn(state, date));
   const handleOpen = () => navigation.navigate('DailyCheckIn', { date });
+  // Null is a second tap on the selected mood, which would leave the check-in empty.
+  const handleMoodChange = (mood: number | null) => {
+    if (mood !== null) void dispatch(saveDailyCheckIn({ date, mood }));
+  };
 
-  if (!checkIn) {
+  if (!checkIn || hasOnlyMood(checkIn)) {
     return (
       <Card>
         <RatingScale
           label="Mood"
-          title="How is your mood today?"
+          title={checkIn ? 'Checked in today' : 'How is your mood today?'}
           hint="1 low · 5 good"
           words={RATING_WORDS.mood}
-          value={null}
-          onChange={mood => void dispatch(saveDailyCheckIn({ date, mood }))}
+          value={checkIn?.mood ?? null}
+          onChange={handleMoodChange}
         />
-        <LinkRow label="Full check-in" onPress={handleOpen} />
+        <LinkRow label={checkIn ? 'Edit check-in' : 'Full check-in'} onPress={handleOpen} />
       </Card>
     );
   }

@@ -2,8 +2,9 @@ import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, RowContent, type IconName } from '@/components/common';
+import { STATUS_ICONS } from '@/components/medications/doseStatusIcons';
 import { SnoozeButton } from '@/components/reminders/SnoozeButton';
-import { isDoseAnswered, type DoseStatus } from '@/domain/doses/doseLog';
+import { isDoseAnswered } from '@/domain/doses/doseLog';
 import { describeScheduledDose } from '@/domain/doses/doseText';
 import type { ScheduledDose } from '@/domain/doses/schedule';
 import { getNearestRegimen } from '@/domain/medications/regimens';
@@ -16,18 +17,12 @@ import { selectMedicationById } from '@/store/selectors/recordSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 import { selectLogOfDose } from '@/store/selectors/todaySelectors';
 import { undoDose } from '@/store/thunks/doseThunks';
-import { COLORS, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import { joinParts } from '@/utils/text';
 
 interface DoseRowProps {
   dose: ScheduledDose;
 }
-
-const STATUS_ICONS: Record<DoseStatus, IconName> = {
-  taken: 'checkmark-circle',
-  skipped: 'remove-circle-outline',
-  missed: 'ellipse-outline',
-};
 
 function getTimeOfDayIcon(time: LocalTime): IconName {
   return time >= '05:00' && time < '18:00' ? 'sunny-outline' : 'moon-outline';
@@ -53,8 +48,7 @@ export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
   return (
     <View style={styles.row}>
       <RowContent
-        icon={log ? STATUS_ICONS[log.status] : getTimeOfDayIcon(dose.time)}
-        iconColor={log?.status === 'taken' ? COLORS.accent : COLORS.lavender}
+        {...(log ? STATUS_ICONS[log.status] : { icon: getTimeOfDayIcon(dose.time) })}
         title={medication.name}
         subtitle={describeScheduledDose(
           dose,

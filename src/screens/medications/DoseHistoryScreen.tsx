@@ -1,16 +1,9 @@
 import type React from 'react';
 import { useMemo, useState } from 'react';
 
-import {
-  DateField,
-  EmptyState,
-  IconButton,
-  ListRow,
-  Screen,
-  type IconName,
-} from '@/components/common';
+import { DateField, EmptyState, IconButton, ListRow, Screen } from '@/components/common';
 import { CardSectionList, groupByMonth } from '@/components/medications/CardSectionList';
-import type { DoseStatus } from '@/domain/doses/doseLog';
+import { STATUS_ICONS } from '@/components/medications/doseStatusIcons';
 import { describeDoseLog, formatDoseTime } from '@/domain/doses/doseLogText';
 import { listLatestLogs } from '@/domain/doses/medicationLogs';
 import { MAXIMUM_DATE, type LocalDate } from '@/domain/time/localDate';
@@ -20,14 +13,8 @@ import { useRouteMedication } from '@/hooks/useRouteMedication';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectDoseLogs } from '@/store/selectors/recordSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
-import { COLORS } from '@/theme';
 
 const PAGE_SIZE = 100;
-const STATUS_ICONS: Record<DoseStatus, IconName> = {
-  taken: 'checkmark-circle',
-  skipped: 'remove-circle-outline',
-  missed: 'ellipse-outline',
-};
 
 const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation, route }) => {
   const { medicationId } = route.params;
@@ -68,8 +55,7 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
         }
         renderRow={log => (
           <ListRow
-            icon={STATUS_ICONS[log.status]}
-            iconColor={log.status === 'taken' ? COLORS.accent : COLORS.lavender}
+            {...STATUS_ICONS[log.status]}
             title={formatDoseTime(log, formatter)}
             subtitle={describeDoseLog(log, medication, formatter)}
             trailing={null}

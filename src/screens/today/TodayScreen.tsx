@@ -8,6 +8,7 @@ import { LowSupplyNotices } from '@/components/medications/LowSupplyNotices';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AsNeededDoses } from '@/components/today/AsNeededDoses';
 import { CheckInCard } from '@/components/today/CheckInCard';
+import { DoubleTapGuard } from '@/components/today/DoubleTapGuard';
 import { DueDoses } from '@/components/today/DueDoses';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -35,6 +36,7 @@ const TodayScreen: React.FC = () => {
         onPress={() => navigation.navigate('ProductCheckIn')}
       />
       <BackupPrompt />
+      <DoubleTapGuard />
     </Screen>
   );
 };
