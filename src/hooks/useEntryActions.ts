@@ -53,7 +53,7 @@ export function useEntryActions(event: TimelineEvent) {
     } else if (subject.type === 'appointment') {
       navigation.navigate('AppointmentDetail', { appointmentId: subject.appointment.id });
     } else if (subject.type === 'measurement') {
-      navigation.navigate('MeasurementEdit', { sampleId: subject.sampleId });
+      navigation.navigate('MeasurementEdit', { sampleId: subject.measurement.sampleId });
     } else if (subject.type === 'lifeStage') {
       navigation.navigate('LifeStageEdit', { eventId: event.id });
     } else {

@@ -2,6 +2,7 @@ import { formatCount, joinParts } from '@/utils/text';
 
 import type { DateFormatter } from '../time/dateFormatter';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { getYear } from '../timeline/approximateDate';
 
 import { getAppointmentDate, type Appointment } from './appointment';
 
@@ -30,7 +31,7 @@ export function formatAppointmentTime(
   formatter: DateFormatter
 ): string {
   const date = getAppointmentDate(appointment);
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(date) === getYear(today);
   const dateText = isCurrentYear ? formatter.formatShortDay(date) : formatter.formatDate(date);
   return `${dateText}, ${formatter.formatInstantTime(appointment.at)}`;
 }

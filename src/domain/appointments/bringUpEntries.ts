@@ -24,16 +24,20 @@ function getEventQuery(eventIds: readonly string[]): EventQuery {
   return query;
 }
 
-/** Lists the entries of `eventIds`, newest first. An id without an event is skipped. */
+/** Lists the events of `eventIds`, newest first. An id without an event is skipped. */
+export function listBringUpEvents(
+  events: RecordCollections['events'],
+  eventIds: readonly string[]
+): TimelineEvent[] {
+  return eventIds.length === 0 ? [] : sortNewestFirst(getEventQuery(eventIds)(events));
+}
+
 export function listBringUpEntries(
   events: RecordCollections['events'],
   sources: EntrySources,
   eventIds: readonly string[]
 ): TimelineEntry[] {
-  if (eventIds.length === 0) return [];
-  return sortNewestFirst(getEventQuery(eventIds)(events)).map(event =>
-    resolveTimelineEntry(event, sources)
-  );
+  return listBringUpEvents(events, eventIds).map(event => resolveTimelineEntry(event, sources));
 }
 
 /** Lists one array of flagged events for each month that has any. */

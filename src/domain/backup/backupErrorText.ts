@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { splitIdentifier } from '@/utils/identifiers';
 import { isJsonObject } from '@/utils/json';
 import { formatInteger, joinParts } from '@/utils/text';
 
@@ -73,7 +74,7 @@ function describeRecord(
 /** Returns “dose amount” for the path `regimens.0.doseAmount`. */
 function describeField(path: readonly PropertyKey[]): string {
   const fieldName = path.filter(key => typeof key === 'string').pop();
-  return fieldName ? `“${fieldName.replace(/[A-Z]/g, ' $&').toLowerCase()}”` : 'it';
+  return fieldName ? `“${splitIdentifier(fieldName)}”` : 'it';
 }
 
 function describeMismatch(expectedType: string): string {

@@ -1,6 +1,6 @@
 import { deduplicateNames, joinParts, normalizeText } from '@/utils/text';
 
-import type { CheckIn, Symptom } from '../checkIns/checkIn';
+import type { CheckIn, Flow, Symptom } from '../checkIns/checkIn';
 import { getDoseKey, isDoseAnswered, type DoseLog } from '../doses/doseLog';
 import type { BaseRecord } from '../records/baseRecord';
 import type { HealthSample } from '../samples/healthSample';
@@ -24,6 +24,12 @@ function joinTexts(firstText: string, secondText: string): string {
   return joinParts([firstText, ...newParagraphs], '\n\n');
 }
 
+/** `unspecified` comes only from imports, so it never replaces her answer. */
+function joinFlows(earlier: Flow, later: Flow): Flow {
+  if (earlier === 'na') return later;
+  return later === 'na' || later === 'unspecified' ? earlier : later;
+}
+
 function joinSymptoms(earlier: readonly Symptom[], later: readonly Symptom[]): Symptom[] {
   const symptomsByKey = new Map<string, Symptom>();
   for (const symptom of [...later, ...earlier]) {
@@ -45,7 +51,7 @@ export const CHECK_IN_JOIN_RULE: JoinRule<CheckIn> = {
       mood: later.mood ?? earlier.mood,
       energy: later.energy ?? earlier.energy,
       sleep: later.sleep ?? earlier.sleep,
-      flow: later.flow === 'na' ? earlier.flow : later.flow,
+      flow: joinFlows(earlier.flow, later.flow),
       symptoms: joinSymptoms(earlier.symptoms, later.symptoms),
       painScore: later.painScore ?? earlier.painScore,
       isActivityLimited: later.isActivityLimited || earlier.isActivityLimited,

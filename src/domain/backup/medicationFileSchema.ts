@@ -56,8 +56,10 @@ const regimenFileSchema = regimenSchema
 function addDefaultRegimens(value: unknown, exportDate: LocalDate): unknown {
   if (!isJsonObject(value)) return value;
   const regimen = { ...value };
-  if (value.status === 'stopped' && value.endDate === null) {
-    // An open regimen would read as still being taken. She had stopped by the day of the export.
+  const { status, endDate } = value;
+  const isOngoing = endDate === null || (typeof endDate === 'string' && endDate > exportDate);
+  if (status === 'stopped' && isOngoing) {
+    // The regimen would read as still being taken. She had stopped by the day of the export.
     regimen.endDate = String(value.startDate) > exportDate ? value.startDate : exportDate;
   }
   return { regimens: [regimen], ...value };

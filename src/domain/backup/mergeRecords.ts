@@ -2,6 +2,7 @@ import { mapItems, runTaskSync, type SlicedTask } from '@/utils/slicedTask';
 
 import type { Appointment } from '../appointments/appointment';
 import type { CollectionName, RecordArrays, RecordTypes } from '../records/records';
+import { isManualSample } from '../samples/healthSample';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 
 import {
@@ -29,8 +30,9 @@ function relinkEvent(
   const checkIn = event.kind === 'checkin' ? checkIns.findRecord(event.refId) : undefined;
   const sample = event.kind === 'note' ? samples.findRecord(event.refId) : undefined;
   const refId = (checkIn ?? sample)?.id ?? event.refId;
-  // The timeline finds a check-in by the date of its event.
-  const localDate = checkIn?.date ?? event.localDate;
+  // The timeline finds a check-in or a measurement by the date of its event.
+  const measurementDate = sample && isManualSample(sample) ? sample.localDate : undefined;
+  const localDate = checkIn?.date ?? measurementDate ?? event.localDate;
   return refId === event.refId && localDate === event.localDate
     ? event
     : { ...event, refId, localDate };

@@ -1,45 +1,32 @@
 import { forEachItem, type SlicedTask } from '@/utils/slicedTask';
 
 import type { CheckIn } from '../checkIns/checkIn';
-import type { Medication } from '../medications/medication';
+import { createDefaultRegimen } from '../medications/dosing';
+import { createMedication, type Medication, type Regimen } from '../medications/medication';
 import type { DateRange } from '../time/localDate';
 
 type MedicationReference = Pick<CheckIn, 'medicationId' | 'date'>;
 
 /** Earlier than any real update, so the real medication wins if a later merge brings it. */
-const EPOCH = '1970-01-01T00:00:00.000Z';
+const EPOCH = new Date(0);
 
 function createUnknownMedication(id: string, { fromDate, toDate }: DateRange): Medication {
-  return {
-    id,
-    updatedAt: EPOCH,
-    name: 'Unknown medication',
-    form: '',
-    reason: '',
-    knownSideEffects: [],
-    remindersOn: false,
-    status: 'stopped',
-    regimens: [
-      {
-        doseAmount: 1,
-        doseUnit: '',
-        strength: '',
-        scheduleType: 'prn',
-        times: [],
-        weekdays: [],
-        intervalDays: null,
-        activeDays: null,
-        pauseDays: null,
-        anchorDate: fromDate,
-        amountOverrides: [],
-        startDate: fromDate,
-        endDate: toDate,
-      },
-    ],
-    trackingStartedAt: EPOCH,
-    stopReason: 'Its name, dose and schedule were missing from a restored backup.',
-    supplyCount: null,
+  const regimen: Regimen = {
+    ...createDefaultRegimen(fromDate),
+    doseUnit: '',
+    scheduleType: 'prn',
+    times: [],
+    endDate: toDate,
   };
+  return createMedication(
+    {
+      name: 'Unknown medication',
+      status: 'stopped',
+      stopReason: 'Its name, dose and schedule were missing from a restored backup.',
+      regimens: [regimen],
+    },
+    { now: EPOCH, createId: () => id }
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { formatCount, joinParts } from '@/utils/text';
 
 import type { DateFormatter } from '../time/dateFormatter';
+import { getYear } from '../timeline/approximateDate';
 
 import type { BleedingEpisode } from './bleedingHistory';
 import type { Episode } from './episodes';
@@ -11,7 +12,7 @@ export function formatEpisodeDates(
   { formatDate, formatDayAndMonth }: DateFormatter
 ): string {
   if (startDate === endDate) return formatDate(startDate);
-  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const isSameYear = getYear(startDate) === getYear(endDate);
   return `${isSameYear ? formatDayAndMonth(startDate) : formatDate(startDate)} – ${formatDate(endDate)}`;
 }
 

@@ -19,14 +19,24 @@ export function isBleedingDay({ flow }: FlowDay): boolean {
   return flow !== 'spotting';
 }
 
-/** An answered flow in a check-in, including `none`, overrides the sample of the same date. */
+const BLEEDING_AMOUNTS: readonly Flow[] = ['light', 'medium', 'heavy'];
+
+/** An answer, including `none`, overrides the sample; an imported `unspecified` keeps its amount. */
+function resolveFlow(checkInFlow: Flow, sampleFlow: Flow = 'na'): Flow {
+  return checkInFlow === 'unspecified' && BLEEDING_AMOUNTS.includes(sampleFlow)
+    ? sampleFlow
+    : checkInFlow;
+}
+
 function mergeFlowDays(checkIns: readonly CheckIn[], samples: readonly HealthSample[]): FlowDay[] {
   const flowsByDate = new Map<LocalDate, Flow>();
   for (const sample of samples) {
     if (sample.type === 'menstrual_flow') flowsByDate.set(sample.localDate, getSampleFlow(sample));
   }
   for (const { type, date, flow } of checkIns) {
-    if (type === 'daily' && flow !== 'na') flowsByDate.set(date, flow);
+    if (type === 'daily' && flow !== 'na') {
+      flowsByDate.set(date, resolveFlow(flow, flowsByDate.get(date)));
+    }
   }
 
   const flowDays: FlowDay[] = [];

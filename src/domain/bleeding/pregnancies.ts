@@ -1,13 +1,8 @@
 import { normalizeText } from '@/utils/text';
 
 import type { LifeStage } from '../lifeStages/lifeStages';
-import {
-  addLocalDays,
-  addLocalMonths,
-  getMonthKey,
-  MAXIMUM_DATE,
-  type LocalDate,
-} from '../time/localDate';
+import { addLocalDays, MAXIMUM_DATE, type LocalDate } from '../time/localDate';
+import { getCoveredRange } from '../timeline/approximateDate';
 
 const POSTPARTUM_DAYS = 42;
 
@@ -25,9 +20,7 @@ export type Exclusion = 'pregnancy' | 'postpartum';
 
 /** A stage dated by month or year began on any day up to the last of that month or year. */
 function getLatestStartDate({ startDate, datePrecision }: LifeStage): LocalDate {
-  if (datePrecision === 'day') return startDate;
-  const nextMonthKey = addLocalMonths(getMonthKey(startDate), datePrecision === 'year' ? 12 : 1);
-  return addLocalDays(`${nextMonthKey}-01`, -1);
+  return getCoveredRange({ localDate: startDate, datePrecision }).toDate;
 }
 
 /**

@@ -1,14 +1,8 @@
 import { listFlowDays, type FlowDay } from '../bleeding/flowDays';
 import { getMonthRecords } from '../records/monthlyCollection';
 import { eventsAdapter, type RecordCollections } from '../records/records';
-import {
-  addLocalDays,
-  addLocalMonths,
-  getWeekday,
-  listDates,
-  type LocalDate,
-  type MonthKey,
-} from '../time/localDate';
+import { getWeekday, listDates, type LocalDate, type MonthKey } from '../time/localDate';
+import { getCoveredRange, getYear } from '../timeline/approximateDate';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 
 export interface CalendarDay {
@@ -29,8 +23,10 @@ export function listCalendarDays(
   sources: Pick<RecordCollections, 'checkIns' | 'samples' | 'events'>,
   monthKey: MonthKey
 ): CalendarDay[] {
-  const fromDate = `${monthKey}-01`;
-  const toDate = addLocalDays(`${addLocalMonths(monthKey, 1)}-01`, -1);
+  const { fromDate, toDate } = getCoveredRange({
+    localDate: `${monthKey}-01`,
+    datePrecision: 'month',
+  });
   const flowDays = listFlowDays(sources, { fromDate, toDate });
   const flowsByDate = new Map(flowDays.map(({ date, flow }) => [date, flow]));
   const checkIns = getMonthRecords(sources.checkIns, monthKey);
@@ -70,7 +66,7 @@ export function listApproximateEvents(
   monthKey: MonthKey
 ): TimelineEvent[] {
   const monthEvents = eventsAdapter.listOnDate(events, `${monthKey}-01`);
-  const yearEvents = eventsAdapter.listOnDate(events, `${monthKey.slice(0, 4)}-01-01`);
+  const yearEvents = eventsAdapter.listOnDate(events, `${getYear(monthKey)}-01-01`);
   return [
     ...monthEvents.filter(({ datePrecision }) => datePrecision === 'month'),
     ...yearEvents.filter(({ datePrecision }) => datePrecision === 'year'),

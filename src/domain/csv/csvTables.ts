@@ -14,7 +14,8 @@ import {
   samplesAdapter,
   type RecordCollections,
 } from '../records/records';
-import { getSampleFlow, isManualSample, type HealthSample } from '../samples/healthSample';
+import { isManualSample, type HealthSample } from '../samples/healthSample';
+import { describeSampleFlow } from '../samples/sampleText';
 import type { DateFormatter, DatePrecision } from '../time/dateFormatter';
 import { toLocalDate, toLocalTime, type Instant, type LocalDate } from '../time/localDate';
 import type { TimelineEvent } from '../timeline/timelineEvent';
@@ -110,8 +111,7 @@ const NOTE_COLUMNS: CsvColumns<TimelineEvent> = {
 const SAMPLE_COLUMNS: CsvColumns<HealthSample> = {
   Date: sample => sample.localDate,
   Type: sample => sample.type,
-  Value: sample =>
-    sample.type === 'menstrual_flow' ? FLOW_DESCRIPTIONS[getSampleFlow(sample)] : sample.value,
+  Value: sample => describeSampleFlow(sample) || sample.value,
   Unit: sample => sample.unit,
   Start: sample => formatInstant(sample.start),
   End: sample => formatInstant(sample.end),

@@ -29,11 +29,12 @@ export function isAnswered(
 
 export function toImportedAnswers(day: ImportedDay, moodRatings: MoodRatings): ImportedAnswers {
   const feelings = deduplicateNames(day.feelings).join(', ');
+  const symptomNames = deduplicateNames(day.symptomNames).filter(name => name !== '');
   return {
     date: day.date,
     flow: day.flow,
     mood: calculateDayMood(day.moodLabels, moodRatings),
-    symptoms: deduplicateNames(day.symptomNames).map(name => ({ name, severity: null })),
+    symptoms: symptomNames.map(name => ({ name, severity: null })),
     note: joinParts([...new Set(day.notes), feelings && `Feeling: ${feelings}`], '\n').trim(),
   };
 }

@@ -1,10 +1,10 @@
 import { findDailyCheckIn } from '../checkIns/checkInChanges';
-import { getMonthRecords } from '../records/monthlyCollection';
 import type { ChangeContext, RecordChanges } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import type { DailySample } from '../samples/dailySample';
 import { planSampleImport } from '../samples/sampleImport';
-import { getMonthKey, toLocalDate, type LocalDate } from '../time/localDate';
+import { indexStoredSamples, isLargerTotal } from '../samples/storedSamples';
+import { toLocalDate, type LocalDate } from '../time/localDate';
 
 import { ANSWER_FIELDS, isAnswered, planCheckInImport, toImportedAnswers } from './checkInImport';
 import { getMoodRating, type MoodRatings } from './moodRatings';
@@ -19,28 +19,19 @@ export interface FileImportPlan {
   omissions: Omission[];
 }
 
-/** An export holds only part of its last day, so a later export completes that total. */
-function isFullerTotal(sample: DailySample, storedSample: DailySample): boolean {
-  const isTotal = sample.type === 'steps' || sample.type === 'sleep_duration';
-  return isTotal && sample.unit === storedSample.unit && sample.value > storedSample.value;
-}
-
 function listNewSamples(
   records: TargetCollections,
   samples: readonly DailySample[],
   addOmission: OmissionLog['addOmission']
 ): DailySample[] {
-  const monthKeys = new Set(samples.map(sample => getMonthKey(sample.localDate)));
-  const storedSamples = [...monthKeys].flatMap(key => getMonthRecords(records.samples, key));
-  const storedSamplesBySourceId = new Map(storedSamples.map(sample => [sample.sourceId, sample]));
-
+  const storedSamplesBySourceId = indexStoredSamples(records.samples, samples);
   const newSamples: DailySample[] = [];
   for (const sample of samples) {
     const storedSample = storedSamplesBySourceId.get(sample.sourceId);
     const hasCheckInFlow =
       sample.type === 'menstrual_flow' &&
       isAnswered(findDailyCheckIn(records.checkIns, sample.localDate), 'flow');
-    if (storedSample && !isFullerTotal(sample, storedSample)) {
+    if (storedSample && !isLargerTotal(sample, storedSample)) {
       addOmission(storedSample.value === sample.value ? 'already_imported' : 'existing_answer');
     } else if (hasCheckInFlow) {
       addOmission('existing_answer');

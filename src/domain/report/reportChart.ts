@@ -71,7 +71,7 @@ function describeChart({ series, markerDates }: SummaryChart): string {
   return joinParts(
     [
       'One bar a day.',
-      kinds.includes('symptom') && 'Symptom bars rise from mild to severe.',
+      kinds.includes('symptom') && 'Symptom bars rise from mild or not rated to severe.',
       kinds.includes('bleeding') && 'Bleeding bars rise from spotting to heavy.',
       markerDates.length > 0 && 'Letters mark medication changes.',
     ],

@@ -19,10 +19,22 @@ export interface SignalReading {
   localDate: LocalDate;
 }
 
+/** Whether the daily value of `type` is the sum of its readings. */
+export function isTotalType(type: string): boolean {
+  return type === 'steps' || type === 'sleep_duration';
+}
+
+export function getDailySourceId({
+  type,
+  localDate,
+}: Pick<DailySample, 'type' | 'localDate'>): string {
+  return `${type}:${localDate}`;
+}
+
 export function toDailySample(total: Omit<SignalReading, 'origin'>): DailySample {
   const { type, value, unit, startMs, endMs, localDate } = total;
   return {
-    sourceId: `${type}:${localDate}`,
+    sourceId: getDailySourceId(total),
     type,
     value,
     unit,

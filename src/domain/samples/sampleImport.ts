@@ -10,8 +10,9 @@ import type { RecordCollections } from '../records/records';
 import { getMonthKey, type LocalDate } from '../time/localDate';
 import { createTimelineEvent, type TimelineEvent } from '../timeline/timelineEvent';
 
-import type { DailySample } from './dailySample';
+import { isTotalType, type DailySample } from './dailySample';
 import type { HealthSample } from './healthSample';
+import { indexStoredSamples, isLargerTotal } from './storedSamples';
 
 export interface SampleCounts {
   /** Samples that are new or whose value changed. */
@@ -20,23 +21,28 @@ export interface SampleCounts {
   skippedCount: number;
 }
 
-function indexBySourceId<Sample extends DailySample>(samples: readonly Sample[]) {
-  return new Map(samples.map(sample => [sample.sourceId, sample]));
+function shouldReplace(storedSample: HealthSample, sample: DailySample): boolean {
+  if (isTotalType(sample.type)) return isLargerTotal(sample, storedSample);
+  const isChanged = storedSample.value !== sample.value || storedSample.unit !== sample.unit;
+  return isChanged && storedSample.sourceId === sample.sourceId;
 }
 
 function planSampleChanges(
-  storedSamples: readonly HealthSample[],
+  storedSamples: RecordCollections['samples'],
   incomingSamples: readonly DailySample[],
   { now, createId }: ChangeContext
 ): RecordChange<HealthSample>[] {
-  const storedSamplesBySourceId = indexBySourceId(storedSamples);
+  const storedSamplesBySourceId = indexStoredSamples(storedSamples, incomingSamples);
+  const incomingSamplesBySourceId = new Map(
+    incomingSamples.map(sample => [sample.sourceId, sample])
+  );
   const updatedAt = now.toISOString();
   const changes: RecordChange<HealthSample>[] = [];
-  for (const sample of indexBySourceId(incomingSamples).values()) {
+  for (const sample of incomingSamplesBySourceId.values()) {
     const storedSample = storedSamplesBySourceId.get(sample.sourceId);
     if (!storedSample) {
       changes.push(toInsert({ ...sample, id: createId(), updatedAt }));
-    } else if (storedSample.value !== sample.value || storedSample.unit !== sample.unit) {
+    } else if (shouldReplace(storedSample, sample)) {
       changes.push(toUpdate(storedSample, { ...sample, id: storedSample.id }, now));
     }
   }
@@ -71,10 +77,9 @@ export function planSampleImport(
 ): SampleCounts & { changes: Required<Pick<RecordChanges, 'samples' | 'events'>> } {
   const dates = Array.from(new Set(incomingSamples.map(sample => sample.localDate)));
   const monthKeys = Array.from(new Set(dates.map(getMonthKey)));
-  const storedSamples = monthKeys.flatMap(key => getMonthRecords(records.samples, key));
   const storedEvents = monthKeys.flatMap(key => getMonthRecords(records.events, key));
 
-  const samples = planSampleChanges(storedSamples, incomingSamples, context);
+  const samples = planSampleChanges(records.samples, incomingSamples, context);
   return {
     changes: { samples, events: planImportedEvents(storedEvents, dates, context) },
     importedCount: samples.length,

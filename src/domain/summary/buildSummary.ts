@@ -43,9 +43,10 @@ export function buildSummary(
   request: SummaryRequest,
   formatter: DateFormatter
 ): Summary {
-  const { range, appointment, excludedSectionKeys = [], excludedMedicationIds = [] } = request;
+  const { range, excludedSectionKeys = [], excludedMedicationIds = [] } = request;
   const { formatDate } = formatter;
   const context = createSummaryContext(sources, request, formatter);
+  const { appointment } = context;
   return {
     range,
     rangeText: `${formatDate(range.fromDate)} – ${formatDate(range.toDate)}`,

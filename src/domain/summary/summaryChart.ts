@@ -1,8 +1,8 @@
 import type { FlowDay } from '../bleeding/flowDays';
+import { MAXIMUM_SEVERITY } from '../trends/symptomHistories';
 
 import type { ChartSeries, SummaryChart } from './summary';
 import type { SummaryContext } from './summaryContext';
-import { listSymptomHistories, MAXIMUM_SEVERITY } from './symptomHistories';
 
 const MAX_SYMPTOM_SERIES = 4;
 
@@ -15,15 +15,12 @@ const FLOW_LEVELS: Record<FlowDay['flow'], number> = {
 };
 
 function listSymptomSeries(context: SummaryContext): ChartSeries[] {
-  if (!context.isSectionIncluded('symptoms')) return [];
-  return listSymptomHistories(context)
-    .slice(0, MAX_SYMPTOM_SERIES)
-    .map(({ name, days }) => ({
-      kind: 'symptom',
-      label: name,
-      values: days.map(({ date, severity }) => ({ date, value: severity })),
-      maximumValue: MAXIMUM_SEVERITY,
-    }));
+  return context.symptoms.slice(0, MAX_SYMPTOM_SERIES).map(({ name, days }) => ({
+    kind: 'symptom',
+    label: name,
+    values: days.map(({ date, severity }) => ({ date, value: severity ?? 1 })),
+    maximumValue: MAXIMUM_SEVERITY,
+  }));
 }
 
 /** Returns null when the range has neither symptoms nor bleeding to draw. */

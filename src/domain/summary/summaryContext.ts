@@ -1,30 +1,19 @@
-import { compareStrings } from '@/utils/collections';
-
 import type { Appointment } from '../appointments/appointment';
 import { listFlowDays, type FlowDay } from '../bleeding/flowDays';
 import type { CheckIn } from '../checkIns/checkIn';
 import type { DoseLog } from '../doses/doseLog';
 import { listLifeStages, type LifeStage } from '../lifeStages/lifeStages';
 import type { Medication } from '../medications/medication';
-import { listRegimenChanges, type RegimenChange } from '../medications/regimenChanges';
 import { checkInsAdapter, doseLogsAdapter, type RecordCollections } from '../records/records';
 import type { DateFormatter } from '../time/dateFormatter';
-import { countDaysBetween, type DateRange } from '../time/localDate';
+import { countDaysBetween, MINIMUM_DATE, type DateRange } from '../time/localDate';
+import { listNamedChanges, type NamedChange } from '../trends/namedChanges';
+import { listSymptomHistories, type SymptomHistory } from '../trends/symptomHistories';
 
 import { createMentionTest } from './medicationMentions';
 import type { SectionKey, SummaryRequest } from './summary';
 
 export type SummarySources = Omit<RecordCollections, 'experiments'>;
-
-export interface MedicationHistory {
-  medication: Medication;
-  /** Up to `range.toDate`, oldest first. */
-  changes: RegimenChange[];
-}
-
-export interface NamedChange extends RegimenChange {
-  medicationName: string;
-}
 
 /** The input of every section, with the request's exclusions applied. */
 export interface SummaryContext {
@@ -35,7 +24,11 @@ export interface SummaryContext {
   range: DateRange;
   dayCount: number;
   lifeStages: LifeStage[];
-  medicationHistories: MedicationHistory[];
+  medications: Medication[];
+  /** Every change of `medications` up to `range.toDate`, oldest first. */
+  lifetimeChanges: NamedChange[];
+  /** Most frequent in `range` first. Empty when the `symptoms` section is excluded. */
+  symptoms: SymptomHistory[];
   excludedMedicationIds: readonly string[];
   mentionsExcludedMedication: (text: string) => boolean;
   isSectionIncluded: (key: SectionKey) => boolean;
@@ -53,55 +46,58 @@ function listNames(medications: readonly Medication[]): string[] {
   return medications.map(({ name }) => name);
 }
 
-function listChangesInRange(histories: MedicationHistory[], range: DateRange): NamedChange[] {
-  return histories
-    .flatMap(({ medication, changes }) =>
-      changes
-        .filter(({ date }) => date >= range.fromDate)
-        .map(change => ({ ...change, medicationName: medication.name }))
-    )
-    .sort((left, right) => compareStrings(left.date, right.date));
-}
-
 export function createSummaryContext(
   sources: SummarySources,
   { range, appointment, excludedSectionKeys = [], excludedMedicationIds = [] }: SummaryRequest,
   formatter: DateFormatter
 ): SummaryContext {
   const isSectionIncluded = (key: SectionKey) => !excludedSectionKeys.includes(key);
-  const medications = sources.medications.filter(({ id }) => !excludedMedicationIds.includes(id));
+  const includedMedications = sources.medications.filter(
+    ({ id }) => !excludedMedicationIds.includes(id)
+  );
   const mentionsExcludedMedication = createMentionTest(
     listNames(sources.medications.filter(({ id }) => excludedMedicationIds.includes(id))),
-    listNames(medications)
+    listNames(includedMedications)
   );
   const redactText = (text: string) => (mentionsExcludedMedication(text) ? '' : text);
 
-  const medicationHistories = medications.map(({ reason, stopReason, ...fields }) => {
-    const medication = {
-      ...fields,
-      reason: redactText(reason),
-      stopReason: redactText(stopReason),
-    };
-    const changes = listRegimenChanges(medication, formatter);
-    return { medication, changes: changes.filter(({ date }) => date <= range.toDate) };
-  });
+  const medications = includedMedications.map(medication => ({
+    ...medication,
+    reason: redactText(medication.reason),
+    stopReason: redactText(medication.stopReason),
+  }));
+  const lifetimeChanges = listNamedChanges(
+    medications,
+    { ...range, fromDate: MINIMUM_DATE },
+    formatter
+  );
+  const changes = lifetimeChanges.filter(({ date }) => date >= range.fromDate);
   const checkIns = checkInsAdapter.listInRange(sources.checkIns, range);
+  const dailyCheckIns = checkIns.filter(({ type }) => type === 'daily');
+  const symptoms = listSymptomHistories(dailyCheckIns).filter(
+    ({ name }) => !mentionsExcludedMedication(name)
+  );
 
   return {
     sources,
     formatter,
-    appointment,
+    appointment: appointment && {
+      ...appointment,
+      clinicianType: redactText(appointment.clinicianType),
+    },
     range,
     dayCount: countDaysBetween(range.fromDate, range.toDate) + 1,
     lifeStages: listLifeStages(sources.events),
-    medicationHistories,
+    medications,
+    lifetimeChanges,
+    symptoms: isSectionIncluded('symptoms') ? symptoms : [],
     excludedMedicationIds,
     mentionsExcludedMedication,
     isSectionIncluded,
-    dailyCheckIns: checkIns.filter(({ type }) => type === 'daily'),
+    dailyCheckIns,
     productCheckIns: checkIns.filter(({ type }) => type === 'product'),
     doseLogs: doseLogsAdapter.listInRange(sources.doseLogs, range),
     flowDays: isSectionIncluded('bleeding') ? listFlowDays(sources, range) : [],
-    changes: isSectionIncluded('changes') ? listChangesInRange(medicationHistories, range) : [],
+    changes: isSectionIncluded('changes') ? changes : [],
   };
 }

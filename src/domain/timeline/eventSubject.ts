@@ -1,6 +1,6 @@
 import type { Appointment } from '../appointments/appointment';
 import type { CheckIn } from '../checkIns/checkIn';
-import { toMeasurements } from '../measurements/measurement';
+import { toMeasurements, type Measurement } from '../measurements/measurement';
 import type { Medication } from '../medications/medication';
 import { checkInsAdapter, samplesAdapter } from '../records/records';
 import { isManualSample, type HealthSample } from '../samples/healthSample';
@@ -14,7 +14,7 @@ export type EventSubject =
   | { type: 'checkIn'; checkIn: CheckIn }
   | { type: 'medication'; medication: Medication }
   | { type: 'appointment'; appointment: Appointment }
-  | { type: 'measurement'; sampleId: string }
+  | { type: 'measurement'; measurement: Measurement }
   | { type: 'importedDay'; samples: HealthSample[] }
   | { type: 'lifeStage' }
   | { type: 'note' };
@@ -47,7 +47,7 @@ function findReferencedSubject(
     case 'note': {
       const measurements = toMeasurements(samplesAdapter.listOnDate(sources.samples, localDate));
       const measurement = measurements.find(({ sampleId }) => sampleId === refId);
-      return measurement && { type: 'measurement', sampleId: measurement.sampleId };
+      return measurement && { type: 'measurement', measurement };
     }
     case 'imported': {
       const samples = listImportedSamples(sources.samples, localDate);

@@ -1,11 +1,12 @@
 import { joinParts } from '@/utils/text';
 
 import { describeCheckIn } from '../checkIns/checkInText';
+import { formatMeasurement } from '../measurements/measurement';
 import type { Medication } from '../medications/medication';
 import type { RecordCollections } from '../records/records';
 import { describeSample } from '../samples/sampleText';
 
-import { getEventSubject } from './eventSubject';
+import { getEventSubject, type EventSubject } from './eventSubject';
 import type { TimelineEvent } from './timelineEvent';
 
 export type EntrySources = Pick<
@@ -22,39 +23,50 @@ export interface TimelineEntry {
   medicationId: string | null;
 }
 
-interface EntryContent {
-  lines: string[];
-  medication?: Medication;
-}
-
-function getEntryContent(event: TimelineEvent, sources: EntrySources): EntryContent {
-  const subject = getEventSubject(event, sources);
+/** A restored event can carry text of its own, which is shown with that of its subject. */
+function listEntryLines({ title, body }: TimelineEvent, subject: EventSubject): string[] {
   switch (subject.type) {
     case 'medication':
-      return { lines: [event.body], medication: subject.medication };
+      return title === subject.medication.name ? [body] : [title, body];
     case 'checkIn':
-      return {
-        lines: describeCheckIn(subject.checkIn),
-        medication: sources.medications.find(({ id }) => id === subject.checkIn.medicationId),
-      };
+      return [...describeCheckIn(subject.checkIn), body];
     case 'appointment': {
       const { status, location, outcome } = subject.appointment;
-      return { lines: [joinParts([status === 'cancelled' && 'Cancelled', location]), outcome] };
+      return [joinParts([status === 'cancelled' && 'Cancelled', location]), outcome, body];
     }
+    case 'measurement':
+      return [formatMeasurement(subject.measurement)];
     case 'importedDay':
-      return { lines: [joinParts(subject.samples.map(describeSample)), event.body] };
+      return [joinParts(subject.samples.map(describeSample)), body];
     default:
-      return { lines: [event.body] };
+      return [body];
   }
+}
+
+function findSubjectMedication(
+  subject: EventSubject,
+  medications: readonly Medication[]
+): Medication | undefined {
+  if (subject.type === 'medication') return subject.medication;
+  if (subject.type !== 'checkIn') return undefined;
+  return medications.find(({ id }) => id === subject.checkIn.medicationId);
+}
+
+export function createTimelineEntry(
+  event: TimelineEvent,
+  subject: EventSubject,
+  medications: readonly Medication[]
+): TimelineEntry {
+  const medication = findSubjectMedication(subject, medications);
+  return {
+    event,
+    title: medication?.name ?? event.title,
+    lines: [...new Set(listEntryLines(event, subject))].filter(line => line !== ''),
+    medicationId: medication?.id ?? null,
+  };
 }
 
 /** Falls back to the event's own `title` and `body` when it refers to no existing record. */
 export function resolveTimelineEntry(event: TimelineEvent, sources: EntrySources): TimelineEntry {
-  const { lines, medication } = getEntryContent(event, sources);
-  return {
-    event,
-    title: medication?.name ?? event.title,
-    lines: lines.filter(line => line !== ''),
-    medicationId: medication?.id ?? null,
-  };
+  return createTimelineEntry(event, getEventSubject(event, sources), sources.medications);
 }

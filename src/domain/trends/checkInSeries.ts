@@ -1,8 +1,6 @@
-import { compareStrings, groupBy } from '@/utils/collections';
-import { normalizeText } from '@/utils/text';
-
 import type { CheckIn } from '../checkIns/checkIn';
 
+import { listSymptomHistories, MAXIMUM_SEVERITY } from './symptomHistories';
 import {
   createPercentScale,
   createRatingScale,
@@ -17,7 +15,7 @@ const SCORES = {
   painScore: { label: 'Pain', scale: createRatingScale(0, 10, '0 none, 10 the most') },
 };
 
-const SEVERITY_SCALE = createRatingScale(0, 3, '0 not noted, 1 mild, 3 severe');
+const SEVERITY_SCALE = createRatingScale(0, MAXIMUM_SEVERITY, '0 not noted, 1 mild, 3 severe');
 const FREQUENCY_SCALE = createPercentScale('% of check-ins, as some have no severity');
 
 export function buildScoreSeries(
@@ -34,26 +32,17 @@ export function buildScoreSeries(
  * A symptom that was ever imported without a severity is charted by frequency instead.
  */
 export function listSymptomSeries(dailyCheckIns: readonly CheckIn[]): TrendSeries[] {
-  const allOccurrences = dailyCheckIns.flatMap(({ date, symptoms }) =>
-    symptoms.map(symptom => ({ date, ...symptom }))
-  );
-  return [...groupBy(allOccurrences, ({ name }) => normalizeText(name))]
-    .sort(
-      ([leftKey, left], [rightKey, right]) =>
-        right.length - left.length || compareStrings(leftKey, rightKey)
-    )
-    .map(([key, occurrences]) => {
-      const label = occurrences[0].name;
-      const hasSeverities = occurrences.every(({ severity }) => severity !== null);
-      const valuesByDate = new Map(
-        occurrences.map(({ date, severity }) => [date, hasSeverities ? severity : 100])
-      );
-      return {
-        key,
-        label,
-        summaryPrefix: hasSeverities ? `${label} averaged` : `Check-ins with ${label}:`,
-        scale: hasSeverities ? SEVERITY_SCALE : FREQUENCY_SCALE,
-        values: dailyCheckIns.map(({ date }) => ({ date, value: valuesByDate.get(date) ?? 0 })),
-      };
-    });
+  return listSymptomHistories(dailyCheckIns).map(({ key, name: label, days }) => {
+    const hasSeverities = days.every(({ severity }) => severity !== null);
+    const valuesByDate = new Map(
+      days.map(({ date, severity }) => [date, hasSeverities ? severity : 100])
+    );
+    return {
+      key,
+      label,
+      summaryPrefix: hasSeverities ? `${label} averaged` : `Check-ins with ${label}:`,
+      scale: hasSeverities ? SEVERITY_SCALE : FREQUENCY_SCALE,
+      values: dailyCheckIns.map(({ date }) => ({ date, value: valuesByDate.get(date) ?? 0 })),
+    };
+  });
 }

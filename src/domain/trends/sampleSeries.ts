@@ -1,37 +1,26 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import { groupBy } from '@/utils/collections';
-import { formatDecimal, formatInteger, joinParts } from '@/utils/text';
+import { formatInteger } from '@/utils/text';
 
 import type { DailyValue } from '../charts/chartPoints';
 import { toMeasurements } from '../measurements/measurement';
 import { formatSeriesLabel, groupIntoSeries } from '../measurements/measurementSeries';
-import {
-  isManualSample,
-  SIGNAL_TYPES,
-  type HealthSample,
-  type SignalType,
-} from '../samples/healthSample';
-import { formatDuration, SIGNAL_LABELS } from '../samples/sampleText';
+import { getDailySourceId, isTotalType } from '../samples/dailySample';
+import { isManualSample, SIGNAL_TYPES, type HealthSample } from '../samples/healthSample';
+import { formatDuration, formatQuantity, getSampleLabel } from '../samples/sampleText';
 
 import { toDailyValues, type TrendScale, type TrendSeries } from './trendSeries';
-
-const MINUTES_PER_HOUR = 60;
 
 const STEPS_SCALE: TrendScale = { description: 'steps a day', formatValue: formatInteger };
 const SLEEP_SCALE: TrendScale = {
   description: 'hours a night',
-  formatValue: hours => formatDuration(hours * MINUTES_PER_HOUR),
+  formatValue: hours => formatDuration(hours * minutesInHour),
 };
-
-/** Keeps three significant digits of a small value, so that 0.012 does not print as 0. */
-function formatQuantity(value: number): string {
-  return Math.abs(value) < 10
-    ? formatDecimal(Number(value.toPrecision(3)))
-    : formatDecimal(value, 1);
-}
 
 function buildQuantitySeries(name: string, unit: string, values: DailyValue[]): TrendSeries {
   const label = formatSeriesLabel(name, unit);
-  const formatValue = (value: number) => joinParts([formatQuantity(value), unit], ' ');
+  const formatValue = (value: number) => formatQuantity(value, unit);
   return {
     key: label,
     label,
@@ -41,23 +30,35 @@ function buildQuantitySeries(name: string, unit: string, values: DailyValue[]): 
   };
 }
 
+/** A restored file can hold several readings a day. An imported daily total already includes them. */
+function listDailyTotals(samples: readonly HealthSample[]): DailyValue[] {
+  return [...groupBy(samples, ({ localDate }) => localDate)].map(([date, daySamples]) => {
+    const dailyTotal = daySamples.find(sample => sample.sourceId === getDailySourceId(sample));
+    return {
+      date,
+      value: dailyTotal?.value ?? daySamples.reduce((sum, { value }) => sum + value, 0),
+    };
+  });
+}
+
+function listDailyMeans(samples: readonly HealthSample[]): DailyValue[] {
+  const readings = samples.map(({ localDate, value }) => ({ date: localDate, value }));
+  return toDailyValues(readings, ({ value }) => value);
+}
+
 function buildSignalSeries(
-  type: SignalType,
+  type: string,
   unit: string,
   samples: readonly HealthSample[]
 ): TrendSeries {
-  const label = SIGNAL_LABELS[type];
-  const readings = samples.map(({ localDate, value }) => ({ date: localDate, value }));
-  const series = buildQuantitySeries(
-    label,
-    unit,
-    toDailyValues(readings, ({ value }) => value)
-  );
+  const label = getSampleLabel(type);
+  const dailyValues = isTotalType(type) ? listDailyTotals(samples) : listDailyMeans(samples);
+  const series = buildQuantitySeries(label, unit, dailyValues);
   if (type === 'steps') return { ...series, label, scale: STEPS_SCALE };
   if (type === 'sleep_duration' && unit === 'min') {
     const values = series.values.map(({ date, value }) => ({
       date,
-      value: value / MINUTES_PER_HOUR,
+      value: value / minutesInHour,
     }));
     return { ...series, label, scale: SLEEP_SCALE, values };
   }
@@ -70,11 +71,14 @@ export function listSignalSeries(samples: readonly HealthSample[]): TrendSeries[
     samples.filter(sample => !isManualSample(sample)),
     ({ type }) => type
   );
-  return SIGNAL_TYPES.filter(type => type !== 'menstrual_flow').flatMap(type =>
-    [...groupBy(samplesByType.get(type) ?? [], ({ unit }) => unit)].map(([unit, unitSamples]) =>
-      buildSignalSeries(type, unit, unitSamples)
-    )
-  );
+  const types = new Set([...SIGNAL_TYPES, ...samplesByType.keys()]);
+  return [...types]
+    .filter(type => type !== 'menstrual_flow')
+    .flatMap(type =>
+      [...groupBy(samplesByType.get(type) ?? [], ({ unit }) => unit)].map(([unit, unitSamples]) =>
+        buildSignalSeries(type, unit, unitSamples)
+      )
+    );
 }
 
 /** Builds one series per typed name and unit, and two for blood pressure. */

@@ -1,11 +1,12 @@
-import { compareStrings, groupBy } from '@/utils/collections';
+import { groupBy } from '@/utils/collections';
 
 import { getMarkerLetter } from '../charts/chartMarkers';
 import { calculateDailyMean, filterValuesInRange, type DailyValue } from '../charts/chartPoints';
 import type { Medication } from '../medications/medication';
-import { listRegimenChanges } from '../medications/regimenChanges';
 import type { DateFormatter } from '../time/dateFormatter';
 import { addLocalDays, getTrailingRange, type DateRange, type LocalDate } from '../time/localDate';
+
+import { getEffectiveDate, listNamedChanges } from './namedChanges';
 
 export const COMPARISON_DAYS = 28;
 const MIN_LOGGED_DAYS = 5;
@@ -13,7 +14,7 @@ const MIN_LOGGED_DAYS = 5;
 /** Every medication start, change and stop of one date. */
 export interface TrendMarker {
   date: LocalDate;
-  /** The first day that counts as "after". A stop is dated on the last day with doses. */
+  /** The first day that counts as "after". */
   effectiveDate: LocalDate;
   letter: string;
   descriptions: string[];
@@ -28,26 +29,17 @@ interface WindowMean {
 /** Lists the markers in `range`, oldest first. */
 export function listTrendMarkers(
   medications: readonly Medication[],
-  { fromDate, toDate }: DateRange,
+  range: DateRange,
   formatter: DateFormatter
 ): TrendMarker[] {
-  const changes = medications
-    .flatMap(medication =>
-      listRegimenChanges(medication, formatter).map(change => ({
-        ...change,
-        name: medication.name,
-      }))
-    )
-    .filter(({ date }) => date >= fromDate && date <= toDate)
-    .sort((left, right) => compareStrings(left.date, right.date));
-
+  const changes = listNamedChanges(medications, range, formatter);
   return [...groupBy(changes, ({ date }) => date)].map(([date, dayChanges], index) => ({
     date,
-    effectiveDate: dayChanges.every(({ kind }) => kind === 'stopped')
-      ? addLocalDays(date, 1)
-      : date,
+    effectiveDate: dayChanges.map(getEffectiveDate).sort()[0] ?? date,
     letter: getMarkerLetter(index),
-    descriptions: dayChanges.map(({ name, description }) => `${name} · ${description}`),
+    descriptions: dayChanges.map(
+      ({ medicationName, description }) => `${medicationName} · ${description}`
+    ),
   }));
 }
 

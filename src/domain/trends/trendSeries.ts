@@ -39,13 +39,17 @@ export function createPercentScale(description: string): TrendScale {
   };
 }
 
-/** Averages the values of each date. A record for which `getValue` returns null is skipped. */
+/**
+ * Averages the values of each date and weights the day by their count, so that a mean of days equals
+ * the mean of the records. A record for which `getValue` returns null is skipped.
+ */
 export function toDailyValues<Item extends Pick<DailyValue, 'date'>>(
   records: readonly Item[],
   getValue: (record: Item) => number | null
 ): DailyValue[] {
   return [...groupBy(records, ({ date }) => date)].flatMap(([date, dayRecords]) => {
-    const value = calculateMean(dayRecords.map(getValue).filter(dayValue => dayValue !== null));
-    return value === null ? [] : { date, value };
+    const dayValues = dayRecords.map(getValue).filter(dayValue => dayValue !== null);
+    const value = calculateMean(dayValues);
+    return value === null ? [] : { date, value, weight: dayValues.length };
   });
 }

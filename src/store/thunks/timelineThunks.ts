@@ -49,7 +49,7 @@ export function deleteTimelineEntry(event: TimelineEvent): SaveThunk {
       case 'appointment':
         return dispatch(deleteAppointment(subject.appointment.id));
       case 'measurement':
-        return dispatch(deleteMeasurement(subject.sampleId));
+        return dispatch(deleteMeasurement(subject.measurement.sampleId));
       case 'importedDay':
         return dispatch(saveDeletion(planImportedDayDeletion(state, event, now)));
       default:

@@ -7,6 +7,7 @@ import {
   buildMedication,
   buildSample,
 } from '@tests/support/builders';
+import { buildManualSample } from '@tests/support/historyBuilders';
 
 import type { RecordArrays } from '../../records/records';
 import { mergeRecords } from '../mergeRecords';
@@ -63,6 +64,18 @@ describe('mergeRecords by natural key', () => {
 
     expect(checkIns[0]?.symptoms).toEqual([{ name: 'Cramps', severity: 3 }]);
   });
+
+  it.each(['heavy', 'none'] as const)(
+    'keeps her %s flow when a later import has no amount',
+    flow => {
+      const { checkIns } = mergeParts(
+        { checkIns: [buildCheckIn({ flow })] },
+        { checkIns: [buildCheckIn({ flow: 'unspecified', updatedAt: LATER })] }
+      );
+
+      expect(checkIns).toMatchObject([{ flow }]);
+    }
+  );
 
   it('keeps every product check-in of one date', () => {
     const checkIns = [buildCheckIn({ type: 'product' }), buildCheckIn({ type: 'product' })];
@@ -128,6 +141,13 @@ describe('mergeRecords references', () => {
     const events = [buildEvent({ kind: 'checkin', refId: 'check-in', localDate: '2027-01-01' })];
 
     expect(mergeParts({}, { checkIns, events }).events[0]?.localDate).toBe('2026-12-31');
+  });
+
+  it("moves a measurement's event to the date of the measurement", () => {
+    const sample = buildManualSample({ localDate: '2026-12-31' });
+    const events = [buildEvent({ refId: sample.id, localDate: '2027-01-01' })];
+
+    expect(mergeParts({ samples: [sample] }, { events }).events[0]?.localDate).toBe('2026-12-31');
   });
 
   it('removes a missing event from an appointment', () => {

@@ -15,6 +15,7 @@ describe('listFlowDays', () => {
     ['light', ['light']],
     ['none', []],
     ['na', ['heavy']],
+    ['unspecified', ['heavy']],
   ] as const)('resolves a %s check-in and a heavy sample to %j', (flow, expectedFlows) => {
     const sources = buildCollections({
       checkIns: [buildCheckIn({ flow })],

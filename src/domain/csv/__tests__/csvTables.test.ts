@@ -72,6 +72,12 @@ describe('serializeCsvTable', () => {
     expect(await buildCsvRows('health-readings', { samples })).toMatchObject([{ Value: '-1.5' }]);
   });
 
+  it('keeps the number of a flow reading outside the known scale', async () => {
+    const samples = [buildSample({ type: 'menstrual_flow', value: 30, unit: 'ml' })];
+
+    expect(await buildCsvRows('health-readings', { samples })).toMatchObject([{ Value: '30' }]);
+  });
+
   it('keeps the date of a check-in in a zone behind UTC', async () => {
     setTimeZone('America/Los_Angeles');
     const checkIns = [buildCheckIn({ date: '2027-05-25', flow: 'light' })];

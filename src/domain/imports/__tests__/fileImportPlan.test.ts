@@ -32,6 +32,12 @@ describe('planFileImport', () => {
     expect(changes.checkIns[0]?.after?.symptoms).toEqual([{ name: 'Cramps', severity: null }]);
   });
 
+  it('drops a symptom with an empty name, which a backup could not restore', () => {
+    expect(
+      planImport({ days: [buildImportedDay({ symptomNames: [''] })] }).changes.checkIns
+    ).toEqual([]);
+  });
+
   it('writes feelings below the notes', () => {
     const day = buildImportedDay({ notes: ['Swam'], feelings: ['happy', 'calm'] });
 

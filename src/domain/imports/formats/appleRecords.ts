@@ -1,3 +1,5 @@
+import { splitIdentifier } from '@/utils/identifiers';
+
 import { createDailyAggregator } from '../../samples/dailyAggregator';
 import type { SignalReading } from '../../samples/dailySample';
 import { SAMPLE_FLOWS, type SignalType } from '../../samples/healthSample';
@@ -5,7 +7,6 @@ import { parseIsoDatePrefix } from '../isoDate';
 import { memoizeByText } from '../memoizeByText';
 import { createOmissionLog } from '../omissions';
 import type { ParsedImport } from '../parsedImport';
-import { splitIdentifier } from '../vocabulary';
 
 type RecordAttributes = Partial<Record<string, string>>;
 type Quantity = Pick<SignalReading, 'value' | 'unit'>;

@@ -1,9 +1,10 @@
+import { splitIdentifier } from '@/utils/identifiers';
 import { isJsonObject, type JsonObject } from '@/utils/json';
 
 import type { Flow } from '../../checkIns/checkIn';
 import { parseIsoDatePrefix } from '../isoDate';
 import { createDayCollector, type DayCollector, type ParsedImport } from '../parsedImport';
-import { splitIdentifier, toSymptomName } from '../vocabulary';
+import { toSymptomName } from '../symptomNames';
 
 import { listObjects, toText } from './jsonValues';
 

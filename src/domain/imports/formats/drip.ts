@@ -7,7 +7,7 @@ import {
   type ImportedDay,
   type ParsedImport,
 } from '../parsedImport';
-import { toSymptomName } from '../vocabulary';
+import { toSymptomName } from '../symptomNames';
 
 /** Indexed by `bleeding.value`. In drip 0 is spotting, not the absence of bleeding. */
 const FLOWS: readonly Flow[] = ['spotting', 'light', 'medium', 'heavy'];

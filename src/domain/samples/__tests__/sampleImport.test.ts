@@ -28,6 +28,18 @@ describe('planSampleImport', () => {
     expect(changes.samples).toMatchObject([{ after: { id: 'stored', value: 9000 } }]);
   });
 
+  it('does not lower a stored total', () => {
+    const samples = [buildSample({ value: 9000 })];
+
+    expect(planImport([buildSample({ value: 200 })], { samples }).changes.samples).toEqual([]);
+  });
+
+  it('skips a day that a restored sample covers under another sourceId', () => {
+    const samples = [buildSample({ sourceId: 'hk-1', value: 3000 })];
+
+    expect(planImport([buildSample()], { samples }).changes.samples).toEqual([]);
+  });
+
   it('imports a repeated sourceId once', () => {
     expect(planImport([buildSample(), buildSample()])).toMatchObject({
       importedCount: 1,

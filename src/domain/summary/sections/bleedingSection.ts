@@ -43,7 +43,12 @@ function findPeriodBeforeRange(context: SummaryContext): BleedingEpisode | undef
 }
 
 /** Bleeding in or after a pregnancy, or after menopause, is not called a period. */
-function getEpisodeLabel(episode: BleedingEpisode, { lifeStages }: SummaryContext): string {
+function getEpisodeLabel(
+  episode: BleedingEpisode,
+  { lifeStages, isSectionIncluded }: SummaryContext
+): string {
+  // The overview holds the life stage, so without it no label may disclose a pregnancy.
+  if (episode.exclusion && !isSectionIncluded('overview')) return 'Other bleeding';
   if (episode.exclusion) return EXCLUSION_LABELS[episode.exclusion];
   const stage = getLifeStageOnDate(lifeStages, episode.startDate);
   return stage?.name === 'After menopause' ? 'Last recorded bleeding' : 'Last recorded period';
@@ -59,11 +64,16 @@ function buildFlowRows({ flowDays, dayCount }: SummaryContext): SummaryRow[] {
   const bleedingCount = flowDays.filter(isBleedingDay).length;
   const heavyCount = flowDays.filter(({ flow }) => flow === 'heavy').length;
   const spottingCount = flowDays.length - bleedingCount;
+  const ratedCount = bleedingCount - flowDays.filter(({ flow }) => flow === 'unspecified').length;
   const rows: SummaryRow[] = [];
-  if (bleedingCount > 0) {
+  if (ratedCount > 0) {
+    const qualifier = ratedCount < bleedingCount ? ' with a known flow' : '';
     rows.push({
       label: 'Heavy flow',
-      values: [formatCount(heavyCount, 'day'), `of ${formatCount(bleedingCount, 'bleeding day')}`],
+      values: [
+        formatCount(heavyCount, 'day'),
+        `of ${formatCount(ratedCount, 'bleeding day')}${qualifier}`,
+      ],
     });
   }
   if (spottingCount > 0) {

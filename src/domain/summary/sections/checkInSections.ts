@@ -14,7 +14,7 @@ export function buildOverviewSection(context: SummaryContext): SectionContent {
   const { lifeStages, range, dailyCheckIns, dayCount, formatter } = context;
   const stage = getLifeStageOnDate(lifeStages, range.toDate);
   const rows: SummaryRow[] = [];
-  if (stage) {
+  if (stage && !context.mentionsExcludedMedication(stage.name)) {
     const startText = formatter.formatDate(stage.startDate, stage.datePrecision);
     rows.push({ label: 'Life stage', values: [stage.name, `since ${startText}`] });
   }

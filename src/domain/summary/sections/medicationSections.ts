@@ -1,18 +1,20 @@
 import { compareStrings } from '@/utils/collections';
 import { joinParts, normalizeText } from '@/utils/text';
 
+import type { Medication } from '../../medications/medication';
 import type { RegimenChange } from '../../medications/regimenChanges';
 import { getNearestRegimen } from '../../medications/regimens';
 import { describeRegimen } from '../../medications/regimenText';
 import type { DateFormatter } from '../../time/dateFormatter';
 import type { LocalDate } from '../../time/localDate';
 import type { SectionContent, SummaryRow } from '../summary';
-import type { MedicationHistory, SummaryContext } from '../summaryContext';
+import type { SummaryContext } from '../summaryContext';
 
 import { describeMedicationUse } from './medicationUse';
 
 /** The latest uninterrupted use of a medication up to the end of the range. */
-interface Course extends Pick<MedicationHistory, 'medication'> {
+interface Course {
+  medication: Medication;
   startDate: LocalDate;
   /** The latest dose or schedule change after `startDate`. */
   lastChangeDate: LocalDate | undefined;
@@ -22,16 +24,18 @@ interface Course extends Pick<MedicationHistory, 'medication'> {
 }
 
 function getLatestCourse(
-  { medication, changes }: MedicationHistory,
-  toDate: LocalDate
+  medication: Medication,
+  { lifetimeChanges, range }: SummaryContext
 ): Course | null {
+  const changes = lifetimeChanges.filter(({ medicationId }) => medicationId === medication.id);
   const start = changes.filter(({ kind }) => kind === 'started' || kind === 'resumed').pop();
   if (!start) return null;
 
   const isMarkedStopped = medication.status === 'stopped';
   const lastChange = changes[changes.length - 1];
   // A planned last day is still a day of use, unless she has stopped the medication.
-  const hasEnded = lastChange?.kind === 'stopped' && (lastChange.date < toDate || isMarkedStopped);
+  const hasEnded =
+    lastChange?.kind === 'stopped' && (lastChange.date < range.toDate || isMarkedStopped);
   const hasUndatedStop = isMarkedStopped && medication.regimens.some(({ endDate }) => !endDate);
   return {
     medication,
@@ -44,8 +48,8 @@ function getLatestCourse(
   };
 }
 
-function listCourses({ medicationHistories, range }: SummaryContext): Course[] {
-  return medicationHistories.flatMap(history => getLatestCourse(history, range.toDate) ?? []);
+function listCourses(context: SummaryContext): Course[] {
+  return context.medications.flatMap(medication => getLatestCourse(medication, context) ?? []);
 }
 
 function describeCourseDates(

@@ -1,21 +1,17 @@
 import { joinParts } from '@/utils/text';
 
-import { addLocalDays, type LocalDate } from '../../time/localDate';
+import type { LocalDate } from '../../time/localDate';
+import { getEffectiveDate } from '../../trends/namedChanges';
+import { MAXIMUM_SEVERITY, type SymptomHistory } from '../../trends/symptomHistories';
 import type { SectionContent } from '../summary';
-import type { NamedChange, SummaryContext } from '../summaryContext';
+import type { SummaryContext } from '../summaryContext';
 import { formatDayRatio } from '../summaryText';
-import { listSymptomHistories, MAXIMUM_SEVERITY, type SymptomHistory } from '../symptomHistories';
 
 const MAX_SYMPTOM_ROWS = 6;
 
 interface Column {
   label: string;
   includesDate: (date: LocalDate) => boolean;
-}
-
-/** A stop is dated on the last day of use, so it takes effect on the next day. */
-function getEffectiveDate({ kind, date }: NamedChange): LocalDate {
-  return kind === 'stopped' ? addLocalDays(date, 1) : date;
 }
 
 /** Returns the effective date of the latest change that has a logged day on each side. */
@@ -46,7 +42,7 @@ function describeComparison(comparisonDate: LocalDate, context: SummaryContext):
   return `Before and after ${names.join(' and ')}.`;
 }
 
-/** "12 of 40 days, 3 severe" */
+/** "12 of 40 days, 3 severe". Days imported without a severity are counted as not rated. */
 function describeFrequency(
   symptom: SymptomHistory,
   column: Column,
@@ -55,11 +51,20 @@ function describeFrequency(
   const loggedDays = context.dailyCheckIns.filter(({ date }) => column.includesDate(date));
   const presentDays = symptom.days.filter(({ date }) => column.includesDate(date));
   const severeDays = presentDays.filter(({ severity }) => severity === MAXIMUM_SEVERITY);
-  return `${formatDayRatio(presentDays.length, loggedDays.length)}, ${severeDays.length} severe`;
+  const unratedDays = presentDays.filter(({ severity }) => severity === null);
+  const isUnrated = unratedDays.length > 0 && unratedDays.length === presentDays.length;
+  return joinParts(
+    [
+      formatDayRatio(presentDays.length, loggedDays.length),
+      !isUnrated && `${severeDays.length} severe`,
+      unratedDays.length > 0 && `${unratedDays.length} not rated`,
+    ],
+    ', '
+  );
 }
 
 export function buildSymptomSection(context: SummaryContext): SectionContent {
-  const symptoms = listSymptomHistories(context);
+  const { symptoms } = context;
   const comparisonDate = findComparisonDate(context);
   const columns = listColumns(comparisonDate, context);
   const notes = [

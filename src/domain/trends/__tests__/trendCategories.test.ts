@@ -84,6 +84,30 @@ describe('listTrendSeries', () => {
     ]);
   });
 
+  it('weights benefit by rating, as the summary does', () => {
+    const product = { type: 'product', medicationId: 'medication-1' } as const;
+    const checkIns = [
+      buildCheckIn({ ...product, date: '2027-01-07', benefit: 2 }),
+      buildCheckIn({ ...product, benefit: 8 }),
+      buildCheckIn({ ...product, benefit: 8 }),
+    ];
+
+    expect(listSummaries('benefit', { checkIns })).toEqual([
+      'Levothyroxine benefit averaged 6.0, 2 of 90 days logged',
+    ]);
+  });
+
+  it('takes the highest severity of a repeated symptom, as the summary does', () => {
+    const symptoms = [
+      { name: 'Cramps', severity: 3 },
+      { name: 'cramps', severity: 1 },
+    ];
+
+    expect(listSummaries('symptoms', { checkIns: [buildCheckIn({ symptoms })] })).toEqual([
+      'Cramps averaged 3.0, 1 of 90 days logged',
+    ]);
+  });
+
   it('weights adherence by dose rather than by day', () => {
     const doseLogs = [
       buildDoseLog({ date: '2027-01-07', status: 'skipped' }),
@@ -106,6 +130,30 @@ describe('listTrendSeries', () => {
 
     expect(listSummaries('signals', { samples })).toEqual([
       'Sleep duration averaged 6 h 10 min, 1 of 90 days logged',
+    ]);
+  });
+
+  it('sums the restored step readings of one day', () => {
+    const samples = [3000, 5000].map(value => buildSample({ sourceId: `hk-${value}`, value }));
+
+    expect(listSummaries('signals', { samples })).toEqual([
+      'Steps averaged 8,000, 1 of 90 days logged',
+    ]);
+  });
+
+  it('does not add restored step readings to the daily total of their day', () => {
+    const samples = [buildSample({ sourceId: 'hk-1', value: 3000 }), buildSample({ value: 8000 })];
+
+    expect(listSummaries('signals', { samples })).toEqual([
+      'Steps averaged 8,000, 1 of 90 days logged',
+    ]);
+  });
+
+  it('charts a restored sample of an unlisted type under its own name', () => {
+    const samples = [buildSample({ type: 'restingHeartRate', value: 62, unit: 'bpm' })];
+
+    expect(listSummaries('signals', { samples })).toEqual([
+      'Resting heart rate averaged 62 bpm, 1 of 90 days logged',
     ]);
   });
 

@@ -1,7 +1,5 @@
 import { buildAppointment, buildCheckIn, buildEvent } from '@tests/support/builders';
 
-import { createMentionTest } from '../medicationMentions';
-
 import { listLabels, listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
 
 describe('an excluded medication', () => {
@@ -47,42 +45,26 @@ describe('an excluded medication', () => {
       rows: [{ label: 'Naproxen' }],
     });
   });
-});
 
-describe('an excluded section', () => {
-  const summarizeWithout = (...excludedSectionKeys: string[]) =>
-    summarizeRecords(TEN_DAY_DIARY, { excludedSectionKeys });
+  it('is not named by the title of the appointment', () => {
+    const appointment = buildAppointment({ clinicianType: 'GP, estradiol review' });
 
-  it('removes bleeding from the chart and the pain figures too', () => {
-    expect(JSON.stringify(summarizeWithout('bleeding'))).not.toMatch(/bleeding/i);
+    const { appointmentText } = summarizeRecords(TEN_DAY_DIARY, {
+      excludedMedicationIds: ['patch'],
+      appointment,
+    });
+
+    expect(appointmentText).toBe('Appointment, 14 Jan 2027');
   });
 
-  it('removes symptoms from the chart', () => {
-    expect(summarizeWithout('symptoms').chart?.series).toMatchObject([
-      { kind: 'bleeding' },
-      { kind: 'logged' },
-    ]);
-  });
+  it('is not named by a custom life stage', () => {
+    const stageEvent = buildEvent({ lifeStage: 'On estradiol', startsLifeStage: true });
 
-  it('removes medication changes from the chart', () => {
-    expect(summarizeWithout('changes').chart?.markerDates).toEqual([]);
-  });
+    const stagedSummary = summarizeRecords(
+      { ...TEN_DAY_DIARY, events: [stageEvent] },
+      { excludedMedicationIds: ['patch'] }
+    );
 
-  it('removes the chart when nothing remains to draw', () => {
-    expect(summarizeWithout('symptoms', 'bleeding').chart).toBeNull();
-  });
-});
-
-describe('createMentionTest', () => {
-  it.each([
-    { name: 'Sertraline 50 mg', text: 'Tired on sertraline.', expected: true },
-    { name: 'Co-codamol', text: 'Took co codamol', expected: true },
-    { name: 'Lévothyrox', text: 'levothyrox', expected: true },
-    { name: 'C++ [forte]', text: 'Started c++ [forte] today', expected: true },
-    { name: 'Iron', text: 'A noisy environment', expected: false },
-    { name: 'Estradiol', text: 'The estradiol gel stings', expected: false },
-    { name: 'Estradiol', text: 'Estradiol gel instead of estradiol', expected: true },
-  ])('returns $expected for "$name" in "$text"', ({ name, text, expected }) => {
-    expect(createMentionTest([name], ['Estradiol gel'])(text)).toBe(expected);
+    expect(listLabels(stagedSummary, 'overview')).toEqual(['Days logged']);
   });
 });

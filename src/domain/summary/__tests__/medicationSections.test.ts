@@ -1,0 +1,43 @@
+import { buildDoseLog, buildMedication, buildRegimen } from '@tests/support/builders';
+
+import { listLabels, listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
+
+describe('medication sections', () => {
+  it('shows the dose in force at the end of a past range', () => {
+    const range = { fromDate: '2027-01-01', toDate: '2027-01-05' };
+
+    const [row] = listRows(summarizeRecords(TEN_DAY_DIARY, { range }), 'medications');
+
+    expect(row?.[1]).toContain('25 µg/24 h');
+  });
+
+  it.each([
+    { status: 'stopped', endDate: '2027-02-01', expectedKey: 'medications' },
+    { status: 'active', endDate: '2027-01-10', expectedKey: 'medications' },
+    { status: 'active', endDate: '2027-01-09', expectedKey: 'stopped' },
+    { status: 'stopped', endDate: '2027-01-10', expectedKey: 'stopped' },
+    { status: 'stopped', endDate: null, expectedKey: 'stopped' },
+  ] as const)(
+    'lists status $status with endDate $endDate under $expectedKey',
+    ({ status, endDate, expectedKey }) => {
+      const medications = [buildMedication({ status, regimen: { endDate } })];
+
+      expect(listLabels(summarizeRecords({ medications }), expectedKey)).toEqual(['Levothyroxine']);
+    }
+  );
+
+  it('reports one daily maximum for each unit', () => {
+    const regimens = [
+      buildRegimen({ scheduleType: 'prn', doseUnit: 'mg', endDate: '2027-01-04' }),
+      buildRegimen({ scheduleType: 'prn', doseUnit: 'g', startDate: '2027-01-05' }),
+    ];
+    const doseLogs = [
+      buildDoseLog({ date: '2027-01-02', scheduledAt: null, amount: 500 }),
+      buildDoseLog({ date: '2027-01-06', scheduledAt: null, amount: 1 }),
+    ];
+
+    const summary = summarizeRecords({ medications: [buildMedication({ regimens })], doseLogs });
+
+    expect(listRows(summary, 'medications')[0]?.[2]).toContain('500 mg in 1 dose; 1 g in 1 dose');
+  });
+});
