@@ -3,31 +3,22 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { DoseStatus } from '@/domain/doses/doseLog';
 import { createDoseLog } from '@/domain/doses/doseRecording';
 import { listScheduledDoses } from '@/domain/doses/schedule';
-import type { Medication, Regimen } from '@/domain/medications/medication';
-import { getNearestRegimen } from '@/domain/medications/regimens';
-import { formatDose } from '@/domain/medications/regimenText';
+import { createDefaultRegimen } from '@/domain/medications/dosing';
+import { createMedication, type Medication, type Regimen } from '@/domain/medications/medication';
+import { createMedicationEvent } from '@/domain/medications/medicationEvents';
+import { listRegimenChanges } from '@/domain/medications/regimenChanges';
+import { getNearestRegimen, hasSchedule } from '@/domain/medications/regimens';
+import { createDateFormatter } from '@/domain/time/dateFormatter';
 import { addLocalDays, type LocalDate, type LocalTime } from '@/domain/time/localDate';
-import { createTimelineEvent } from '@/domain/timeline/timelineEvent';
-import { joinParts } from '@/utils/text';
+
+import { BRITISH_PREFERENCES } from '../systemSettings.fake';
 
 import type { Diary } from './diary';
 
 /** Each step inherits the fields that it omits from the step before. */
 type RegimenStep = Pick<Regimen, 'startDate'> & Partial<Regimen>;
 
-export const DEFAULT_REGIMEN: Omit<Regimen, 'startDate' | 'anchorDate'> = {
-  doseAmount: 1,
-  doseUnit: 'tablet',
-  strength: '',
-  scheduleType: 'daily',
-  times: ['08:00'],
-  weekdays: [],
-  intervalDays: null,
-  activeDays: null,
-  pauseDays: null,
-  amountOverrides: [],
-  endDate: null,
-};
+const formatter = createDateFormatter(BRITISH_PREFERENCES);
 
 function buildRegimens(steps: readonly RegimenStep[]): Regimen[] {
   const regimens: Regimen[] = [];
@@ -35,8 +26,7 @@ function buildRegimens(steps: readonly RegimenStep[]): Regimen[] {
     const nextStep = steps[index + 1];
     const endDate = nextStep ? addLocalDays(nextStep.startDate, -1) : null;
     regimens.push({
-      ...DEFAULT_REGIMEN,
-      anchorDate: step.startDate,
+      ...createDefaultRegimen(step.startDate),
       ...regimens[index - 1],
       endDate,
       ...step,
@@ -50,47 +40,22 @@ export function addMedication(
   fields: Pick<Medication, 'name'> & Partial<Medication>,
   steps: readonly [RegimenStep, ...RegimenStep[]]
 ): Medication {
-  const context = diary.getContext(steps[0].startDate, '00:00');
   const regimens = buildRegimens(steps);
-  const endDate = regimens[regimens.length - 1]?.endDate;
-  const medication: Medication = {
-    id: context.createId(),
-    updatedAt: context.now.toISOString(),
-    trackingStartedAt: context.now.toISOString(),
-    form: 'Tablet',
-    reason: '',
-    knownSideEffects: [],
-    remindersOn: steps[0].scheduleType !== 'prn',
-    status: endDate ? 'stopped' : 'active',
-    stopReason: '',
-    supplyCount: null,
-    regimens,
-    ...fields,
-  };
-
-  const addEvent = (localDate: LocalDate, body: string) =>
+  const medication = createMedication(
+    {
+      form: 'Tablet',
+      remindersOn: hasSchedule(regimens),
+      status: regimens[regimens.length - 1]?.endDate ? 'stopped' : 'active',
+      regimens,
+      ...fields,
+    },
+    diary.getContext(steps[0].startDate, '00:00')
+  );
+  for (const change of listRegimenChanges(medication, formatter)) {
     diary.records.events.push(
-      createTimelineEvent(
-        {
-          kind: 'medication_change',
-          localDate,
-          title: medication.name,
-          body,
-          refId: medication.id,
-        },
-        diary.getContext(localDate)
-      )
+      createMedicationEvent(medication, change, diary.getContext(change.date))
     );
-  regimens.forEach((regimen, index) => {
-    const previous = regimens[index - 1];
-    addEvent(
-      regimen.startDate,
-      previous
-        ? `Dose changed from ${formatDose(previous)} to ${formatDose(regimen)}`
-        : `Started at ${formatDose(regimen)}`
-    );
-  });
-  if (endDate) addEvent(endDate, joinParts(['Stopped', medication.stopReason], ': '));
+  }
   diary.records.medications.push(medication);
   return medication;
 }

@@ -1,4 +1,4 @@
-import { getMaximumCheckInDate } from '@/domain/checkIns/checkInForms';
+import { getMaximumEntryDate } from '@/domain/forms/pastDate';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 import { selectEventById } from '@/store/selectors/timelineSelectors';
 
@@ -10,5 +10,5 @@ export function useEditedEvent(eventId: string | undefined) {
   const today = useAppSelector(selectToday);
   const event = useAppSelector(state => selectEventById(state, eventId));
   useCloseWhenMissing(eventId !== undefined && !event);
-  return { event, today, maximumDate: getMaximumCheckInDate(today, event?.localDate) };
+  return { event, today, maximumDate: getMaximumEntryDate(today, event?.localDate) };
 }

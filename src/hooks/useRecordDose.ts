@@ -1,5 +1,6 @@
 import type { DoseAnswer } from '@/domain/doses/doseRecording';
-import { recordDose, type DoseSlot } from '@/store/thunks/doseThunks';
+import type { DoseSlot } from '@/domain/doses/unansweredDoses';
+import { recordDose } from '@/store/thunks/doseThunks';
 
 import { useAppDispatch } from './storeHooks';
 import { useServices } from './useServices';

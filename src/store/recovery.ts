@@ -6,6 +6,7 @@ import { buildBackupFile } from './backupFiles';
 import type { PersistedState } from './persistedState';
 import { salvageState } from './persistence/salvageState';
 import { getInitialState } from './rootReducer';
+import { createMissedDoseCutoff } from './slices/deviceSlice';
 import { getRestoredSlices } from './thunks/restoreThunks';
 
 /**
@@ -46,6 +47,6 @@ export function buildRecoveredState(
     ...readableState,
     ...getRestoredSlices(readableState, plan, mode, now),
     // The logs of recent doses may be among the unreadable data, so none of them is marked missed.
-    device: { ...readableState.device, missedDoseCutoffAt: now.toISOString() },
+    device: { ...readableState.device, ...createMissedDoseCutoff(now.toISOString()) },
   };
 }

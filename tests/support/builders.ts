@@ -2,6 +2,7 @@ import type { Appointment } from '@/domain/appointments/appointment';
 import { EMPTY_ANSWERS, type CheckIn } from '@/domain/checkIns/checkIn';
 import type { DoseLog } from '@/domain/doses/doseLog';
 import type { Experiment } from '@/domain/experiments/experiment';
+import { createDefaultRegimen } from '@/domain/medications/dosing';
 import type { Medication, Regimen } from '@/domain/medications/medication';
 import type { ChangeContext } from '@/domain/records/recordChanges';
 import {
@@ -14,7 +15,6 @@ import type { HealthSample } from '@/domain/samples/healthSample';
 import { createDateFormatter } from '@/domain/time/dateFormatter';
 import { combineDateAndTime, toLocalNoon } from '@/domain/time/localDate';
 import { createTimelineEvent, type TimelineEvent } from '@/domain/timeline/timelineEvent';
-import { DEFAULT_REGIMEN } from '@dev/scenarios/diaryMedications';
 import { DEFAULT_NOW } from '@dev/services.fake';
 import { BRITISH_PREFERENCES } from '@dev/systemSettings.fake';
 
@@ -43,7 +43,7 @@ export function buildRegimen({
   startDate = '2027-01-01',
   ...overrides
 }: Partial<Regimen> = {}): Regimen {
-  return { ...DEFAULT_REGIMEN, startDate, anchorDate: startDate, ...overrides };
+  return { ...createDefaultRegimen(startDate), ...overrides };
 }
 
 /** `regimen` is shorthand for a `regimens` array of one. */

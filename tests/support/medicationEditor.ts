@@ -73,6 +73,9 @@ export async function openMedicationEditor(
     getRecords,
     getMedication,
     listEventTexts: () => getRecords().events.map(event => `${event.localDate} ${event.body}`),
+    listLogTexts: () => getRecords().doseLogs.map(log => `${log.date} ${log.time} ${log.status}`),
+    /** Moves the clock while the app stays open. */
+    setNow: services.clock.setNow,
     reopenApp(openedAt: string) {
       services.clock.setNow(openedAt);
       return store.dispatch(handleAppOpen());

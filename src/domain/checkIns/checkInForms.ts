@@ -1,34 +1,24 @@
 import type { z } from 'zod';
 
 import { createTextSchema, NOTE_MAX_LENGTH } from '../forms/fieldSchemas';
+import { createPastDateSchema, getMaximumEntryDate } from '../forms/pastDate';
 import type { LocalDate } from '../time/localDate';
 
-import { checkInSchema, EMPTY_ANSWERS, type CheckInAnswers } from './checkIn';
+import { checkInSchema, EMPTY_ANSWERS, type CheckIn, type CheckInAnswers } from './checkIn';
 import { describeCheckIn } from './checkInText';
 
 function hasAnyAnswer(answers: Partial<CheckInAnswers>): boolean {
   return describeCheckIn({ ...EMPTY_ANSWERS, ...answers }).length > 0;
 }
 
-function createCommonFields(maximumDate: LocalDate) {
+function createCommonFields(today: LocalDate, savedCheckIn: CheckIn | undefined) {
   return {
-    date: checkInSchema.shape.date.refine(
-      date => date <= maximumDate,
-      'Choose today or an earlier day.'
-    ),
-    note: createTextSchema(NOTE_MAX_LENGTH),
+    date: createPastDateSchema(getMaximumEntryDate(today, savedCheckIn?.date)),
+    note: createTextSchema(NOTE_MAX_LENGTH, savedCheckIn?.note),
   };
 }
 
-/** After westward travel a saved check-in can be dated after `today`; it stays editable. */
-export function getMaximumCheckInDate(
-  today: LocalDate,
-  savedDate: LocalDate | undefined
-): LocalDate {
-  return savedDate !== undefined && savedDate > today ? savedDate : today;
-}
-
-export function createDailyCheckInFormSchema(maximumDate: LocalDate) {
+export function createDailyCheckInFormSchema(today: LocalDate, savedCheckIn?: CheckIn) {
   return checkInSchema
     .pick({
       mood: true,
@@ -39,7 +29,7 @@ export function createDailyCheckInFormSchema(maximumDate: LocalDate) {
       painScore: true,
       isActivityLimited: true,
     })
-    .extend(createCommonFields(maximumDate))
+    .extend(createCommonFields(today, savedCheckIn))
     .refine(hasAnyAnswer, {
       path: ['date'],
       error: 'Answer at least one question before saving.',
@@ -48,10 +38,12 @@ export function createDailyCheckInFormSchema(maximumDate: LocalDate) {
 
 export type DailyCheckInValues = z.infer<ReturnType<typeof createDailyCheckInFormSchema>>;
 
-export function createProductCheckInFormSchema(maximumDate: LocalDate, isProductRequired: boolean) {
+export function createProductCheckInFormSchema(today: LocalDate, savedCheckIn?: CheckIn) {
+  // A check-in whose medication was deleted stays editable without one.
+  const isProductRequired = savedCheckIn?.medicationId !== null;
   return checkInSchema
     .pick({ medicationId: true, benefit: true, sideEffects: true })
-    .extend(createCommonFields(maximumDate))
+    .extend(createCommonFields(today, savedCheckIn))
     .refine(({ medicationId }) => medicationId !== null || !isProductRequired, {
       path: ['medicationId'],
       error: 'Choose or add a product.',

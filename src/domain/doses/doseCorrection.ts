@@ -6,13 +6,14 @@ import {
   type ChangeContext,
   type RecordChanges,
 } from '../records/recordChanges';
-import { doseLogsAdapter, type RecordCollections } from '../records/records';
+import type { RecordCollections } from '../records/records';
 import { combineDateAndTime, toLocalTime, type Instant, type LocalDate } from '../time/localDate';
 
 import { getTakenAt, type DoseDraft, type DoseValues } from './doseForm';
-import { getDoseKey, indexScheduledLogs, isDoseAnswered, type DoseLog } from './doseLog';
+import { isDoseAnswered, type DoseLog } from './doseLog';
 import { requireDoseAmount } from './parseDoseAmount';
 import { listDosesOnDate } from './schedule';
+import { findDoseLog } from './unansweredDoses';
 
 /** A scheduled dose keeps its `date` and `time`; an as-needed dose moves to when she took it. */
 function getCorrectedFields(dose: DoseDraft, values: DoseValues, now: Date): Partial<DoseDraft> {
@@ -39,8 +40,7 @@ export function planDoseAddition(
   values: DoseValues,
   { now, createId }: ChangeContext
 ): RecordChanges {
-  const logsByKey = indexScheduledLogs(doseLogsAdapter.listOnDate(doseLogs, draft.date));
-  const existingLog = draft.scheduledAt === null ? undefined : logsByKey.get(getDoseKey(draft));
+  const existingLog = draft.scheduledAt === null ? undefined : findDoseLog(doseLogs, draft);
   if (existingLog) return planDoseCorrection(existingLog, values, now);
   const fields = { ...draft, ...getCorrectedFields(draft, values, now) };
   return { doseLogs: [toInsert({ ...fields, id: createId(), updatedAt: now.toISOString() })] };
@@ -53,9 +53,8 @@ function listScheduledDrafts(
   date: LocalDate,
   now: Instant
 ): DoseDraft[] {
-  const logsByKey = indexScheduledLogs(doseLogsAdapter.listOnDate(doseLogs, date));
   return listDosesOnDate(medication, date)
-    .filter(dose => !isDoseAnswered(logsByKey.get(getDoseKey(dose))))
+    .filter(dose => !isDoseAnswered(findDoseLog(doseLogs, dose)))
     .map(dose => ({
       ...dose,
       status: 'taken',

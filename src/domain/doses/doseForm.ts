@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createRefinement } from '../medications/forms/fieldErrors';
+import { createRefinement } from '../forms/fieldErrors';
 import { getAmountError } from '../numbers/numberErrors';
 import { formatEditableDecimal } from '../numbers/parseDecimal';
 import { combineDateAndTime, toLocalDate, toLocalTime, type Instant } from '../time/localDate';

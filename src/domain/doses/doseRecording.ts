@@ -1,14 +1,19 @@
-import { toInsert, type ChangeContext, type RecordChanges } from '../records/recordChanges';
+import {
+  toInsert,
+  type ChangeContext,
+  type RecordChange,
+  type RecordChanges,
+} from '../records/recordChanges';
 import { toLocalDate, toLocalTime } from '../time/localDate';
 
-import {
-  getDoseKey,
-  indexScheduledLogs,
-  isDoseAnswered,
-  type DoseLog,
-  type DoseStatus,
-} from './doseLog';
+import type { DoseLog, DoseStatus } from './doseLog';
 import type { ScheduledDose } from './schedule';
+import {
+  findDoseLog,
+  listUnansweredDoses,
+  type DoseRecords,
+  type DoseSlot,
+} from './unansweredDoses';
 
 export type DoseAnswer = Exclude<DoseStatus, 'missed'>;
 
@@ -23,24 +28,18 @@ export function createDoseLog(
   return { id: createId(), updatedAt: actionAt, ...dose, actionAt, status };
 }
 
-/** Records `status` for each of `doses` that she has not answered yet. Idempotent. */
+/** Records `status` for each dose of `slot` that she has not answered yet. Idempotent. */
 export function planDoseAnswers(
-  doses: readonly ScheduledDose[],
+  records: DoseRecords,
+  slot: DoseSlot,
   status: DoseAnswer,
-  doseLogs: readonly DoseLog[],
   context: ChangeContext
-): RecordChanges {
-  const logsByKey = indexScheduledLogs(doseLogs);
-  return {
-    doseLogs: doses.flatMap(dose => {
-      const existingLog = logsByKey.get(getDoseKey(dose));
-      if (isDoseAnswered(existingLog)) return [];
-      const log = createDoseLog(dose, status, context);
-      return existingLog
-        ? { before: existingLog, after: { ...log, id: existingLog.id } }
-        : toInsert(log);
-    }),
-  };
+): RecordChange<DoseLog>[] {
+  return listUnansweredDoses(slot, records).map(dose => {
+    const log = createDoseLog(dose, status, context);
+    const missedLog = findDoseLog(records.doseLogs, dose);
+    return missedLog ? { before: missedLog, after: { ...log, id: missedLog.id } } : toInsert(log);
+  });
 }
 
 /** Records an as-needed dose taken now, unless `doseLogs` shows that this is a double tap. */

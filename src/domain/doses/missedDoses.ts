@@ -1,11 +1,22 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 
 import type { Medication } from '../medications/medication';
-import { toDelete, toUpdate, type RecordChanges } from '../records/recordChanges';
-import { toLocalDate, type Instant } from '../time/localDate';
+import {
+  toDelete,
+  toInsert,
+  toUpdate,
+  type ChangeContext,
+  type RecordChanges,
+} from '../records/recordChanges';
+import { doseLogsAdapter, type RecordCollections } from '../records/records';
+import { toLocalDate, type DateRange, type Instant } from '../time/localDate';
 
-import { getDoseKey, indexScheduledLogs, type DoseLog } from './doseLog';
-import { listScheduledDoses, type ScheduledDose } from './schedule';
+import type { DoseLog } from './doseLog';
+import { createDoseLog } from './doseRecording';
+import type { ScheduledDose } from './schedule';
+import type { DoseRecords } from './unansweredDoses';
+import { iterateUnloggedDoses } from './upcomingDoses';
 
 const MISSED_AFTER_HOURS = 12;
 
@@ -14,33 +25,56 @@ export function getMissedDoseCutoff(now: Date): Instant {
   return subHours(now, MISSED_AFTER_HOURS).toISOString();
 }
 
-interface MissedDoseScan {
-  medications: readonly Medication[];
-  /** Must include every log dated between the two cutoffs. */
-  doseLogs: readonly DoseLog[];
-  previousCutoffAt: Instant;
-  cutoffAt: Instant;
+/**
+ * Returns the instant with the wall-clock time that `cutoffAt` had at `timezoneOffset`. Doses
+ * follow the wall clock, so after eastward travel unscanned ones would fall before a fixed cutoff.
+ */
+export function convertCutoffToLocalZone(cutoffAt: Instant, timezoneOffset: number): Instant {
+  const cutoff = new Date(cutoffAt);
+  return addMinutes(cutoff, cutoff.getTimezoneOffset() - timezoneOffset).toISOString();
+}
+
+function toDateRange(startAt: Instant, endAt: Instant): DateRange {
+  return { fromDate: toLocalDate(new Date(startAt)), toDate: toLocalDate(new Date(endAt)) };
 }
 
 /** Lists the unlogged, tracked doses scheduled after `previousCutoffAt` and up to `cutoffAt`. */
-export function listMissedDoses({
-  medications,
-  doseLogs,
-  previousCutoffAt,
-  cutoffAt,
-}: MissedDoseScan): ScheduledDose[] {
-  const logsByKey = indexScheduledLogs(doseLogs);
-  const toDate = toLocalDate(new Date(cutoffAt));
-  return medications.flatMap(medication => {
-    const { trackingStartedAt } = medication;
-    const startAt = trackingStartedAt > previousCutoffAt ? trackingStartedAt : previousCutoffAt;
-    return listScheduledDoses(medication, toLocalDate(new Date(startAt)), toDate).filter(
-      dose =>
-        dose.scheduledAt > startAt &&
-        dose.scheduledAt <= cutoffAt &&
-        !logsByKey.has(getDoseKey(dose))
-    );
-  });
+export function listMissedDoses(
+  medication: Medication,
+  doseLogs: RecordCollections['doseLogs'],
+  previousCutoffAt: Instant,
+  cutoffAt: Instant
+): ScheduledDose[] {
+  const { trackingStartedAt } = medication;
+  const startAt = trackingStartedAt > previousCutoffAt ? trackingStartedAt : previousCutoffAt;
+  return [...iterateUnloggedDoses(medication, doseLogs, toDateRange(startAt, cutoffAt))].filter(
+    ({ scheduledAt }) => scheduledAt > startAt && scheduledAt <= cutoffAt
+  );
+}
+
+/** Returns the logs for the doses missed since `previousCutoffAt`, and the next scan's cutoff. */
+export function planMissedDoseScan(
+  { medications, doseLogs }: DoseRecords,
+  previousCutoffAt: Instant,
+  context: ChangeContext
+): { cutoffAt: Instant; changes: RecordChanges } {
+  const now = context.now.toISOString();
+
+  // A cutoff in the future comes from a clock that was set ahead, and so do the missed logs up to it.
+  if (previousCutoffAt > now) {
+    const futureLogs = doseLogsAdapter
+      .listInRange(doseLogs, toDateRange(now, previousCutoffAt))
+      .filter(log => log.status === 'missed' && log.scheduledAt !== null && log.scheduledAt > now);
+    return { cutoffAt: now, changes: { doseLogs: futureLogs.map(toDelete) } };
+  }
+
+  const cutoffAt = getMissedDoseCutoff(context.now);
+  if (cutoffAt <= previousCutoffAt) return { cutoffAt: previousCutoffAt, changes: {} };
+
+  const missedLogs = medications
+    .flatMap(medication => listMissedDoses(medication, doseLogs, previousCutoffAt, cutoffAt))
+    .map(dose => createDoseLog(dose, 'missed', context));
+  return { cutoffAt, changes: { doseLogs: missedLogs.map(toInsert) } };
 }
 
 /**

@@ -5,7 +5,7 @@ import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { addLocalDays, toLocalDate, type DateRange, type LocalDate } from '../time/localDate';
 
 import { getDoseKey, indexScheduledLogs } from './doseLog';
-import { isDoseDay, listRegimenDoses, type RegimenDose } from './schedule';
+import { isDoseDay, listRegimenDoses, type RegimenDose, type ScheduledDose } from './schedule';
 
 function hasDoses({ scheduleType, times, weekdays }: Regimen): boolean {
   return (
@@ -44,11 +44,12 @@ export function* iterateUnloggedDoses(
   medication: Medication,
   doseLogs: RecordCollections['doseLogs'],
   range: DateRange
-): Generator<RegimenDose> {
+): Generator<ScheduledDose> {
   if (medication.status === 'stopped') return;
   const logsByKey = indexScheduledLogs(doseLogsAdapter.listInRange(doseLogs, range));
   for (const dose of iterateDoses(medication.regimens, range.fromDate)) {
     if (dose.date > range.toDate) return;
-    if (!logsByKey.has(getDoseKey({ ...dose, medicationId: medication.id }))) yield dose;
+    const scheduledDose = { medicationId: medication.id, ...dose };
+    if (!logsByKey.has(getDoseKey(scheduledDose))) yield scheduledDose;
   }
 }

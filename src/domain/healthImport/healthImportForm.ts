@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FUTURE_DATE_MESSAGE } from '../forms/pastDate';
 import { SIGNAL_TYPES } from '../samples/healthSample';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 import { localDateSchema } from '../time/timeSchemas';
@@ -11,7 +12,7 @@ export function createHealthImportFormSchema(today: LocalDate) {
     types: z.array(z.enum(SIGNAL_TYPES)).min(1, 'Choose at least one signal.'),
     range: z
       .object({ fromDate: localDateSchema, toDate: localDateSchema })
-      .refine(({ toDate }) => toDate <= today, 'Choose today or an earlier day.')
+      .refine(({ toDate }) => toDate <= today, FUTURE_DATE_MESSAGE)
       .refine(
         ({ fromDate, toDate }) => fromDate <= toDate,
         'The last day can’t be before the first.'

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createRequiredTextSchema, createTextSchema, NAME_MAX_LENGTH } from '../forms/fieldSchemas';
+import { createPastDateSchema } from '../forms/pastDate';
 import {
   describeAmbiguousDecimal,
   formatEditableDecimal,
@@ -8,7 +9,6 @@ import {
   parseDecimal,
 } from '../numbers/parseDecimal';
 import type { LocalDate } from '../time/localDate';
-import { localDateSchema } from '../time/timeSchemas';
 
 import {
   LAB_TYPE_PREFIX,
@@ -70,10 +70,7 @@ function createPositiveNumberSchema(example: string) {
 
 /** Validates only the inputs of the selected `kind`. */
 export function createMeasurementFormSchema(maximumDate: LocalDate) {
-  const date = localDateSchema.refine(
-    value => value <= maximumDate,
-    'Choose today or an earlier day.'
-  );
+  const date = createPastDateSchema(maximumDate);
   const inputsSchema = z.discriminatedUnion('kind', [
     z.object({
       kind: z.literal('weight'),

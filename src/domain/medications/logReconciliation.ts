@@ -60,12 +60,18 @@ function indexNewTimes(
   const scheduledLogs = dayLogs
     .filter(log => log.scheduledAt !== null)
     .sort((left, right) => compareStrings(left.time, right.time));
+  const newTimes = listDoseTimes(newRegimen);
+  // When the logs outnumber the new times, a missed log must not displace an answered one.
+  const mappedLogs =
+    scheduledLogs.length > newTimes.length
+      ? scheduledLogs.filter(log => log.status !== 'missed' || newTimes.includes(log.time))
+      : scheduledLogs;
   const times = mapLoggedTimes(
-    scheduledLogs.map(log => log.time),
+    mappedLogs.map(log => log.time),
     oldRegimen ? listDoseTimes(oldRegimen) : [],
-    listDoseTimes(newRegimen)
+    newTimes
   );
-  return new Map(scheduledLogs.map((log, index) => [log, times[index]]));
+  return new Map(mappedLogs.map((log, index) => [log, times[index]]));
 }
 
 interface DayChange {

@@ -16,8 +16,8 @@ import {
 import { buildEditedRegimens, type RegimenTarget } from './forms/regimenForm';
 import type { StopValues } from './forms/stopForm';
 import { createMedication, type Medication, type Regimen } from './medication';
-import { planMedicationEvents, type MedicationContext } from './medicationEvents';
-import { planMedicationUpdate } from './medicationUpdate';
+import { planMedicationEvents } from './medicationEvents';
+import { planMedicationUpdate, type MedicationContext } from './medicationUpdate';
 import { removeRegimen, setEndDate } from './regimenOperations';
 import { getLastRegimen, getRegimenOnDate, hasEndedBefore, hasSchedule } from './regimens';
 
@@ -89,9 +89,7 @@ function planWithdrawnDoses(
   if (resumeDate <= today) return [];
   const range = { fromDate: today, toDate: today };
   const doses = iterateUnloggedDoses({ ...medication, status: 'active' }, records.doseLogs, range);
-  return [...doses].map(dose =>
-    toInsert(createDoseLog({ ...dose, medicationId: medication.id }, 'skipped', context))
-  );
+  return [...doses].map(dose => toInsert(createDoseLog(dose, 'skipped', context)));
 }
 
 /** Corrects a regimen, plans a change or resumes, according to `target.mode`. */

@@ -18,8 +18,8 @@ import {
 import type { Medication } from './medication';
 import { listRegimenChanges, type RegimenChange } from './regimenChanges';
 
-/** Event bodies contain times and weekdays, so medication rules also need the formatter. */
-export interface MedicationContext extends ChangeContext {
+/** Event bodies contain times and weekdays, so their rules also need the formatter. */
+export interface EventContext extends ChangeContext {
   formatter: DateFormatter;
 }
 
@@ -88,7 +88,7 @@ export function planMedicationEvents(
   records: RecordCollections,
   before: Medication | null,
   after: Medication,
-  context: MedicationContext
+  context: EventContext
 ): RecordChanges {
   const { formatter, now } = context;
   const oldChanges = before ? listRegimenChanges(before, formatter) : [];

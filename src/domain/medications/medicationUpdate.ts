@@ -1,24 +1,35 @@
 import { getDoseKey } from '../doses/doseLog';
-import { listScheduledDoses } from '../doses/schedule';
-import type { RecordChanges } from '../records/recordChanges';
-import type { RecordCollections } from '../records/records';
-import { addLocalDays, toLocalDate, type LocalDate } from '../time/localDate';
+import { createDoseLog } from '../doses/doseRecording';
+import { getMissedDoseCutoff, listMissedDoses } from '../doses/missedDoses';
+import { listScheduledDoses, type ScheduledDose } from '../doses/schedule';
+import { toInsert, type RecordChanges } from '../records/recordChanges';
+import { doseLogsAdapter, type RecordCollections } from '../records/records';
+import { toLocalDate, type Instant } from '../time/localDate';
 
 import { planLogReconciliation } from './logReconciliation';
 import type { Medication } from './medication';
-import { planMedicationEvents, type MedicationContext } from './medicationEvents';
+import { planMedicationEvents, type EventContext } from './medicationEvents';
 import { convertSupplyCount } from './supply';
 
-/** The missed-dose scan runs on each open and at midnight, so it has passed any older dose. */
-const UNSCANNED_DAY_COUNT = 2;
+export interface MedicationContext extends EventContext {
+  /** Doses scheduled at or before this instant have been scanned for missed doses. */
+  missedDoseCutoffAt: Instant;
+}
 
-/** Whether `after` schedules a recent dose that `before` did not, which must not become missed. */
-function isRescheduled(before: Medication, after: Medication, today: LocalDate): boolean {
-  const fromDate = addLocalDays(today, -UNSCANNED_DAY_COUNT);
-  const oldKeys = listScheduledDoses(before, fromDate, today).map(getDoseKey);
-  return listScheduledDoses(after, fromDate, today).some(
-    dose => !oldKeys.includes(getDoseKey(dose))
+function isDoseScheduled(medication: Medication, dose: ScheduledDose): boolean {
+  return listScheduledDoses(medication, dose.date, dose.date).some(
+    other => getDoseKey(other) === getDoseKey(dose)
   );
+}
+
+/**
+ * Whether the unanswered `dose` must be logged as missed now, because no scan of `medication`
+ * will find it. A stop withdraws today's doses, unless their 12 hours are over.
+ */
+function isMissedAtUpdate(dose: ScheduledDose, medication: Medication, now: Date): boolean {
+  return medication.status === 'stopped'
+    ? dose.date < toLocalDate(now) || dose.scheduledAt <= getMissedDoseCutoff(now)
+    : dose.scheduledAt <= medication.trackingStartedAt;
 }
 
 /** Applies `fields` to `before`, with the matching changes to its events and dose logs. */
@@ -28,20 +39,32 @@ export function planMedicationUpdate(
   fields: Partial<Medication>,
   context: MedicationContext
 ): RecordChanges {
-  const { now } = context;
+  const { now, missedDoseCutoffAt } = context;
   const edited = { ...before, ...fields };
-  const updatedAt = now.toISOString();
+  const logChanges = planLogReconciliation(records.doseLogs, before, edited, now);
+  const overdueDoses = listMissedDoses(
+    { ...before, regimens: edited.regimens, status: 'active' },
+    doseLogsAdapter.applyChanges(records.doseLogs, logChanges),
+    missedDoseCutoffAt,
+    now.toISOString()
+  );
+
+  // A past dose that this update adds was never due, so tracking restarts after it.
+  const lastAddedDose = overdueDoses.filter(dose => !isDoseScheduled(before, dose)).pop();
   const after = {
     ...edited,
-    updatedAt,
-    trackingStartedAt: isRescheduled(before, edited, toLocalDate(now))
-      ? updatedAt
-      : edited.trackingStartedAt,
+    updatedAt: now.toISOString(),
+    trackingStartedAt:
+      fields.trackingStartedAt ?? lastAddedDose?.scheduledAt ?? before.trackingStartedAt,
     supplyCount: convertSupplyCount(before, edited),
   };
+  const missedLogs = overdueDoses
+    .filter(dose => isDoseScheduled(before, dose) && isMissedAtUpdate(dose, after, now))
+    .map(dose => createDoseLog(dose, 'missed', context));
+
   return {
     medications: [{ before, after }],
-    doseLogs: planLogReconciliation(records.doseLogs, before, after, now),
+    doseLogs: [...logChanges, ...missedLogs.map(toInsert)],
     ...planMedicationEvents(records, before, after, context),
   };
 }

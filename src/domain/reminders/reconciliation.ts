@@ -1,17 +1,18 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 
+import { listUnansweredDoses } from '../doses/unansweredDoses';
 import type { Instant } from '../time/localDate';
 
 import { getLatestOccurrence } from './occurrences';
 import {
+  getDoseSlot,
   hasDoseActions,
   MAX_DELIVERY_DELAY_HOURS,
   MAX_PENDING_REMINDERS,
   type Reminder,
 } from './reminder';
 import { planReminders, type ReminderSources } from './reminderPlan';
-import { listUnansweredDoses } from './unansweredDoses';
 
 /** Re-creating a trigger this close to its time could pass a timestamp in the past. */
 const IMMINENT_SECONDS = 5;
@@ -91,9 +92,10 @@ export function planReconciliation(
 
   const isPendingAndImminent = (reminder: Reminder) =>
     reminder.fireAt <= imminentUntil && pending.some(({ id }) => id === reminder.id);
-  const isAnswered = (reminder: Reminder) =>
-    hasDoseActions(reminder) &&
-    listUnansweredDoses(getLatestOccurrence(reminder, now, followsWallClock), sources).length === 0;
+  const isAnswered = (reminder: Reminder) => {
+    const slot = getDoseSlot(getLatestOccurrence(reminder, now, followsWallClock));
+    return hasDoseActions(reminder) && listUnansweredDoses(slot, sources).length === 0;
+  };
 
   return {
     notificationsToCancel: pending.filter(({ id }) => !retainedIds.has(id)),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { compareStrings } from '@/utils/collections';
 
+import type { DoseSlot } from '../doses/unansweredDoses';
 import { idSchema } from '../records/baseRecord';
 import { toLocalDate, toLocalTime, type Instant } from '../time/localDate';
 import { instantSchema, localDateSchema, localTimeSchema } from '../time/timeSchemas';
@@ -32,6 +33,10 @@ export type DoseAction = 'taken' | 'skipped' | 'snooze';
 
 export function hasDoseActions({ kind }: Reminder): boolean {
   return kind === 'dose' || kind === 'snooze';
+}
+
+export function getDoseSlot({ recordIds, date, time }: Reminder): DoseSlot {
+  return { medicationIds: recordIds, date, time };
 }
 
 export function sortByFireAt<Item extends { fireAt: Instant }>(items: readonly Item[]): Item[] {

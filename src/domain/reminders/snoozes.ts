@@ -5,10 +5,10 @@ import { groupBy } from '@/utils/collections';
 
 import { getDoseKey } from '../doses/doseLog';
 import type { ScheduledDose } from '../doses/schedule';
+import { listUnansweredDoses, type DoseRecords } from '../doses/unansweredDoses';
 import type { Instant } from '../time/localDate';
 
 import { MAX_DELIVERY_DELAY_HOURS, type Reminder } from './reminder';
-import { listUnansweredDoses, type DoseRecords } from './unansweredDoses';
 
 export const SNOOZE_MINUTES = 10;
 
@@ -38,8 +38,8 @@ export function planSnoozeReminders(snoozes: readonly Snooze[], records: DoseRec
   const groups = groupBy(snoozes, ({ time, date, fireAt }) => `snooze/${time}/${date}/${fireAt}`);
   return [...groups].flatMap(([id, group]): Reminder[] => {
     const { date, time, fireAt } = group[0];
-    const snoozedIds = group.map(snooze => snooze.medicationId);
-    const doses = listUnansweredDoses({ recordIds: snoozedIds, date, time }, records);
+    const medicationIds = group.map(snooze => snooze.medicationId);
+    const doses = listUnansweredDoses({ medicationIds, date, time }, records);
     if (doses.length === 0) return [];
     const recordIds = doses.map(dose => dose.medicationId);
     return [{ id, kind: 'snooze', fireAt, repeatsDaily: false, date, time, recordIds }];

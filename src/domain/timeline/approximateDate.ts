@@ -1,6 +1,7 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { z } from 'zod';
 
+import { FUTURE_DATE_MESSAGE } from '../forms/pastDate';
 import { DATE_PRECISIONS } from '../time/dateFormatter';
 import {
   MINIMUM_DATE,
@@ -51,7 +52,7 @@ export function parseDateInput(input: DateInput): LocalDate | null {
 
 export function createApproximateDateSchema(maximumDate: LocalDate) {
   function getErrorMessage({ precision, year }: DateInput): string {
-    if (precision === 'day') return 'Choose today or an earlier day.';
+    if (precision === 'day') return FUTURE_DATE_MESSAGE;
     return year.trim() === getYear(maximumDate)
       ? 'Choose this month or an earlier one.'
       : `Enter a four-digit year from ${getYear(MINIMUM_DATE)} to ${getYear(maximumDate)}.`;

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Card, DateField, FormField, FormScreen, SegmentedControl } from '@/components/common';
 import { MeasurementInputs } from '@/components/measurements/MeasurementInputs';
-import { getMaximumCheckInDate } from '@/domain/checkIns/checkInForms';
+import { getMaximumEntryDate } from '@/domain/forms/pastDate';
 import {
   createMeasurementFormSchema,
   createMeasurementFormValues,
@@ -32,7 +32,7 @@ const MeasurementEditScreen: React.FC<AppScreenProps<'MeasurementEdit'>> = ({ ro
   const measurement = useAppSelector(state => selectMeasurementById(state, sampleId));
   const template = useAppSelector(state => selectMeasurementById(state, templateSampleId));
   const weightUnit = getDefaultWeightUnit(useAppSelector(selectMeasurements), regionCode);
-  const maximumDate = getMaximumCheckInDate(today, measurement?.date);
+  const maximumDate = getMaximumEntryDate(today, measurement?.date);
   const form = useForm({
     resolver: zodResolver(createMeasurementFormSchema(maximumDate)),
     defaultValues: measurement

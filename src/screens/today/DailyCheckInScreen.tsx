@@ -8,7 +8,6 @@ import { DISCARD_CONFIRMATION } from '@/components/common/FormExitGuard';
 import { EMPTY_ANSWERS } from '@/domain/checkIns/checkIn';
 import {
   createDailyCheckInFormSchema,
-  getMaximumCheckInDate,
   type DailyCheckInValues,
 } from '@/domain/checkIns/checkInForms';
 import { MINIMUM_DATE, toLocalDate, toLocalNoon, type LocalDate } from '@/domain/time/localDate';
@@ -64,9 +63,7 @@ const DailyCheckInForm: React.FC<DailyCheckInFormProps> = ({ date, onDateChange 
   const checkIn = useAppSelector(state => selectDailyCheckIn(state, date));
   const symptomSuggestions = useAppSelector(state => selectSymptomSuggestions(state, date));
   const form = useForm<DailyCheckInValues>({
-    resolver: zodResolver(
-      createDailyCheckInFormSchema(getMaximumCheckInDate(today, checkIn?.date))
-    ),
+    resolver: zodResolver(createDailyCheckInFormSchema(today, checkIn)),
     defaultValues: checkIn ?? { ...EMPTY_ANSWERS, date },
   });
 

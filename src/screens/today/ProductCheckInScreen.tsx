@@ -16,9 +16,9 @@ import {
 import { EMPTY_ANSWERS, type CheckIn } from '@/domain/checkIns/checkIn';
 import {
   createProductCheckInFormSchema,
-  getMaximumCheckInDate,
   type ProductCheckInValues,
 } from '@/domain/checkIns/checkInForms';
+import { getMaximumEntryDate } from '@/domain/forms/pastDate';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useCloseWhenMissing } from '@/hooks/useCloseWhenMissing';
 import type { AppScreenProps } from '@/navigation/types';
@@ -38,11 +38,9 @@ const ProductCheckInForm: React.FC<ProductCheckInFormProps> = ({
 }) => {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const maximumDate = getMaximumCheckInDate(today, checkIn?.date);
-  // A check-in whose medication was deleted stays editable without one.
-  const isProductRequired = checkIn?.medicationId !== null;
+  const maximumDate = getMaximumEntryDate(today, checkIn?.date);
   const form = useForm<ProductCheckInValues>({
-    resolver: zodResolver(createProductCheckInFormSchema(maximumDate, isProductRequired)),
+    resolver: zodResolver(createProductCheckInFormSchema(today, checkIn)),
     defaultValues: checkIn ?? { ...EMPTY_ANSWERS, date: today, medicationId: initialMedicationId },
   });
   const { control } = form;

@@ -4,6 +4,7 @@ import { TodayAppointments } from '@/components/appointments/TodayAppointments';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { Button, Screen } from '@/components/common';
 import { ExperimentPrompts } from '@/components/experiments/ExperimentPrompts';
+import { AutomaticImportBanner } from '@/components/healthImport/AutomaticImportBanner';
 import { LowSupplyNotices } from '@/components/medications/LowSupplyNotices';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { AsNeededDoses } from '@/components/today/AsNeededDoses';
@@ -28,6 +29,7 @@ const TodayScreen: React.FC = () => {
       <DueDoses />
       <AsNeededDoses />
       <LowSupplyNotices />
+      <AutomaticImportBanner />
       <TodayAppointments />
       <Button
         variant="secondary"

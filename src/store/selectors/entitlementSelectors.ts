@@ -12,3 +12,6 @@ export const selectIsPro = (state: RootState) =>
 
 export const selectIsAutomaticImportOn = (state: RootState) =>
   state.settings.autoImport && selectIsPro(state);
+
+export const selectHasAutomaticImportFailed = (state: RootState) =>
+  state.device.hasAutomaticImportFailed && selectIsAutomaticImportOn(state);

@@ -15,41 +15,27 @@ import type { AppThunk } from '../types';
 
 import { getChangeContext } from './changeContext';
 import { saveChanges, type SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
 /** Saves the one daily check-in of `fields.date`. Answers that `fields` omits keep their value. */
 export function saveDailyCheckIn(fields: Omit<CheckInFields, 'type'>): SaveThunk {
-  return (dispatch, getState, services) => {
-    const state = getState();
+  return saveUndoableChanges('Check-in saved', (state, context) => {
     const existingCheckIn = findDailyCheckIn(state.checkIns, fields.date);
-    const changes = planCheckInSave(
-      state,
-      existingCheckIn,
-      { ...fields, type: 'daily' },
-      getChangeContext(services)
-    );
-    return dispatch(saveChanges(changes, { message: 'Check-in saved', isUndoable: true }));
-  };
+    return planCheckInSave(state, existingCheckIn, { ...fields, type: 'daily' }, context);
+  });
 }
 
 export function deleteCheckIn(checkIn: CheckIn): SaveThunk {
-  return (dispatch, getState, { clock }) => {
-    const changes = planCheckInDeletion(getState(), checkIn, clock.getNow());
-    return dispatch(saveChanges(changes, { message: 'Check-in deleted', isUndoable: true }));
-  };
+  return saveUndoableChanges('Check-in deleted', (state, { now }) =>
+    planCheckInDeletion(state, checkIn, now)
+  );
 }
 
 /** Updates the check-in with `checkInId`, or inserts one when it is undefined. */
 export function saveProductCheckIn(values: ProductCheckInValues, checkInId?: string): SaveThunk {
-  return (dispatch, getState, services) => {
-    const state = getState();
-    const changes = planProductCheckInSave(
-      state,
-      selectCheckInById(state, checkInId),
-      values,
-      getChangeContext(services)
-    );
-    return dispatch(saveChanges(changes, { message: 'Check-in saved', isUndoable: true }));
-  };
+  return saveUndoableChanges('Check-in saved', (state, context) =>
+    planProductCheckInSave(state, selectCheckInById(state, checkInId), values, context)
+  );
 }
 
 /** Returns the id of the active medication called `name`, adding it as a product if there is none. */

@@ -3,8 +3,8 @@ import type { DoseDraft, DoseValues } from '@/domain/doses/doseForm';
 import type { DoseLog } from '@/domain/doses/doseLog';
 import { toDelete } from '@/domain/records/recordChanges';
 
-import { saveUndoableChanges } from './medicationThunks';
 import type { SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
 export function correctDose(log: DoseLog, values: DoseValues): SaveThunk {
   return saveUndoableChanges('Dose saved', (_records, { now }) =>

@@ -12,6 +12,7 @@ import type { AppThunk } from '../types';
 
 import { getChangeContext } from './changeContext';
 import { saveChanges, type SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
 export function startExperiment(values: ExperimentValues): SaveThunk {
   return (dispatch, getState, services) => {
@@ -21,10 +22,9 @@ export function startExperiment(values: ExperimentValues): SaveThunk {
 }
 
 export function abandonExperiment(experiment: Experiment): SaveThunk {
-  return (dispatch, _getState, { clock }) => {
-    const changes = planExperimentAbandonment(experiment, clock.getNow());
-    return dispatch(saveChanges(changes, { message: 'Experiment abandoned', isUndoable: true }));
-  };
+  return saveUndoableChanges('Experiment abandoned', (_state, { now }) =>
+    planExperimentAbandonment(experiment, now)
+  );
 }
 
 export function deleteExperiment(experiment: Experiment): SaveThunk {

@@ -1,5 +1,6 @@
 import { addListener, isAnyOf, removeListener } from '@reduxjs/toolkit';
 
+import { omitDeletedDays } from '@/domain/healthImport/deletedDays';
 import type { HealthImportRequest } from '@/domain/healthImport/healthImportForm';
 import {
   getAutomaticImportRange,
@@ -15,6 +16,7 @@ import { raceWithTimeout } from '@/services/clock/raceWithTimeout';
 
 import { slicesReplaced } from '../actions';
 import { selectIsAutomaticImportOn } from '../selectors/entitlementSelectors';
+import { automaticImportSettled } from '../slices/deviceSlice';
 import { transactionToggled } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 
@@ -33,7 +35,11 @@ export interface HealthImportResult extends SampleCounts {
 }
 
 type ImportThunk = AppThunk<Promise<HealthImportResult>>;
-type ProgressCallback = (fraction: number) => void;
+
+interface ImportOptions {
+  omitsDeletedDays?: boolean;
+  onProgress?: (fraction: number) => void;
+}
 
 function createResult(status: HealthImportResult['status']): HealthImportResult {
   return { status, importedCount: 0, skippedCount: 0, deniedTypes: [], firstReadableDate: null };
@@ -43,7 +49,7 @@ function createResult(status: HealthImportResult['status']): HealthImportResult 
 function importBatches(
   { types, range }: HealthImportRequest,
   isAborted: () => boolean,
-  onProgress?: ProgressCallback
+  { omitsDeletedDays, onProgress }: ImportOptions
 ): ImportThunk {
   return async (dispatch, getState, services) => {
     const { clock, health } = services;
@@ -62,7 +68,12 @@ function importBatches(
         const samples = await raceWithTimeout(health.read(type, from, to), READ_TIMEOUT_MS, clock);
         if (isAborted()) return result;
 
-        const dailySamples = aggregateSourceSamples(samples, batchRange);
+        const { device, events } = getState();
+        const dailySamples = omitDeletedDays(
+          aggregateSourceSamples(samples, batchRange),
+          omitsDeletedDays ? device.deletedImportDates : [],
+          events
+        );
         const plan = planSampleImport(getState(), dailySamples, getChangeContext(services));
         if (!(await dispatch(saveChanges(plan.changes)))) return result;
         result.importedCount += plan.importedCount;
@@ -77,7 +88,7 @@ function importBatches(
 }
 
 /** Never prompts. A restore, a file import or delete-all aborts it, so no late read is saved. */
-function runImport(request: HealthImportRequest, onProgress?: ProgressCallback): ImportThunk {
+function runImport(request: HealthImportRequest, options: ImportOptions): ImportThunk {
   return async (dispatch, getState, { clock }) => {
     let isAborted = getState().session.isTransactionRunning;
     const abortListener = {
@@ -87,7 +98,7 @@ function runImport(request: HealthImportRequest, onProgress?: ProgressCallback):
       },
     };
     dispatch(addListener(abortListener));
-    const result = await dispatch(importBatches(request, () => isAborted, onProgress));
+    const result = await dispatch(importBatches(request, () => isAborted, options));
     dispatch(removeListener(abortListener));
 
     // An empty result can mean revoked access, so its days remain due for automatic import.
@@ -102,7 +113,7 @@ function runImport(request: HealthImportRequest, onProgress?: ProgressCallback):
 /** Requests access to `request.types`, then imports those that were not denied. */
 export function importHealthSignals(
   request: HealthImportRequest,
-  onProgress?: ProgressCallback
+  onProgress?: ImportOptions['onProgress']
 ): ImportThunk {
   return async (dispatch, _getState, { health }) => {
     const statusByType = await health.requestAccess(request.types).catch(() => null);
@@ -111,7 +122,7 @@ export function importHealthSignals(
     const deniedTypes = request.types.filter(type => statusByType.get(type) === 'denied');
     const types = request.types.filter(type => !deniedTypes.includes(type));
     if (types.length === 0) return createResult('refused');
-    return { ...(await dispatch(runImport({ ...request, types }, onProgress))), deniedTypes };
+    return { ...(await dispatch(runImport({ ...request, types }, { onProgress }))), deniedTypes };
   };
 }
 
@@ -120,6 +131,9 @@ export function runAutomaticImport(): AppThunk<Promise<void>> {
     if (!selectIsAutomaticImportOn(getState())) return;
     const { autoImportTypes, lastImportAt } = getState().settings;
     const range = getAutomaticImportRange(lastImportAt, toLocalDate(clock.getNow()));
-    await dispatch(runImport({ types: autoImportTypes, range }));
+    const { status } = await dispatch(
+      runImport({ types: autoImportTypes, range }, { omitsDeletedDays: true })
+    );
+    dispatch(automaticImportSettled({ hasFailed: status === 'failed' }));
   };
 }

@@ -11,48 +11,52 @@ import {
   planRegimenSave,
 } from '@/domain/medications/medicationChanges';
 import { planMedicationDeletion } from '@/domain/medications/medicationDeletion';
-import type { MedicationContext } from '@/domain/medications/medicationEvents';
+import type { MedicationContext } from '@/domain/medications/medicationUpdate';
 import { toUpdate, type RecordChanges } from '@/domain/records/recordChanges';
 import type { RecordCollections } from '@/domain/records/records';
 import { createDateFormatter } from '@/domain/time/dateFormatter';
 
-import { getChangeContext } from './changeContext';
-import { saveChanges, type SaveThunk } from './saveThunks';
+import type { SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
-/** Saves the result of `planChanges`, and confirms with `message` and Undo. */
-export function saveUndoableChanges(
+function saveRegimenChanges(
   message: string,
   planChanges: (records: RecordCollections, context: MedicationContext) => RecordChanges
 ): SaveThunk {
-  return (dispatch, getState, services) => {
-    const formatter = createDateFormatter(services.systemSettings.getLocalePreferences());
-    const changes = planChanges(getState(), { ...getChangeContext(services), formatter });
-    return dispatch(saveChanges(changes, { message, isUndoable: true }));
-  };
+  return (dispatch, _getState, { systemSettings }) =>
+    dispatch(
+      saveUndoableChanges(message, (state, context) =>
+        planChanges(state, {
+          ...context,
+          formatter: createDateFormatter(systemSettings.getLocalePreferences()),
+          missedDoseCutoffAt: state.device.missedDoseCutoffAt ?? context.now.toISOString(),
+        })
+      )
+    );
 }
 
 /** Adds a medication, or edits `target`. */
 export function saveMedication(values: MedicationValues, target?: EditTarget): SaveThunk {
-  return saveUndoableChanges('Medication saved', (records, context) =>
+  return saveRegimenChanges('Medication saved', (records, context) =>
     planMedicationSave(records, target, values, context)
   );
 }
 
 export function saveRegimen(values: DosingValues, target: RegimenTarget): SaveThunk {
   const message = target.mode === 'resume' ? 'Medication resumed' : 'Change saved';
-  return saveUndoableChanges(message, (records, context) =>
+  return saveRegimenChanges(message, (records, context) =>
     planRegimenSave(records, target, values, context)
   );
 }
 
 export function deleteRegimen(target: EditTarget): SaveThunk {
-  return saveUndoableChanges('Change removed', (records, context) =>
+  return saveRegimenChanges('Change removed', (records, context) =>
     planRegimenRemoval(records, target, context)
   );
 }
 
 export function stopMedication(medication: Medication, values: StopValues): SaveThunk {
-  return saveUndoableChanges('Stop recorded', (records, context) =>
+  return saveRegimenChanges('Stop recorded', (records, context) =>
     planMedicationStop(records, medication, values, context)
   );
 }

@@ -1,5 +1,6 @@
+import { listUnansweredDoses } from '@/domain/doses/unansweredDoses';
 import { getLatestOccurrence } from '@/domain/reminders/occurrences';
-import { listUnansweredDoses } from '@/domain/reminders/unansweredDoses';
+import { getDoseSlot } from '@/domain/reminders/reminder';
 import type { NotificationEvent } from '@/services/reminders/ReminderScheduler';
 
 import {
@@ -26,11 +27,11 @@ function applyResponse(response: NotificationResponse): SaveThunk {
     }
 
     const occurrence = getLatestOccurrence(reminder, new Date(respondedAt), followsWallClock);
-    const { recordIds: medicationIds, date, time } = occurrence;
+    const slot = getDoseSlot(occurrence);
     return dispatch(
       action === 'snooze'
-        ? snoozeDoses(listUnansweredDoses(occurrence, getState()))
-        : recordDose({ medicationIds, date, time }, action)
+        ? snoozeDoses(listUnansweredDoses(slot, getState()))
+        : recordDose(slot, action)
     );
   };
 }

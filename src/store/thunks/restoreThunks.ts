@@ -3,6 +3,7 @@ import { planRestore, type RestoreMode, type RestorePlan } from '@/domain/backup
 import { toLocalDate } from '@/domain/time/localDate';
 
 import type { PersistedState } from '../persistedState';
+import { createMissedDoseCutoff } from '../slices/deviceSlice';
 import { toastShown } from '../slices/sessionSlice';
 
 import { replaceSlices, type SaveThunk } from './saveThunks';
@@ -22,7 +23,7 @@ export function getRestoredSlices(
       disclaimerAcceptedAt: state.settings.disclaimerAcceptedAt,
     },
     // The doses between the export and now were not missed: this file just has no record of them.
-    device: { ...state.device, missedDoseCutoffAt: now.toISOString() },
+    device: { ...state.device, ...createMissedDoseCutoff(now.toISOString()) },
   };
 }
 

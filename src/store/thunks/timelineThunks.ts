@@ -8,6 +8,8 @@ import { planEventDeletion } from '@/domain/timeline/eventDeletion';
 import { getEventSubject } from '@/domain/timeline/eventSubject';
 import type { TimelineEvent } from '@/domain/timeline/timelineEvent';
 
+import { importedDayDeleted } from '../slices/deviceSlice';
+
 import { deleteAppointment } from './appointmentThunks';
 import { getChangeContext } from './changeContext';
 import { deleteCheckIn } from './checkInThunks';
@@ -51,6 +53,7 @@ export function deleteTimelineEntry(event: TimelineEvent): SaveThunk {
       case 'measurement':
         return dispatch(deleteMeasurement(subject.measurement.sampleId));
       case 'importedDay':
+        dispatch(importedDayDeleted(event.localDate));
         return dispatch(saveDeletion(planImportedDayDeletion(state, event, now)));
       default:
         return dispatch(saveDeletion(planEventDeletion([event], state.appointments, now)));

@@ -45,6 +45,12 @@ describe('createMedicationFormSchema', () => {
     expect(listMessages(fields)).toEqual([expected]);
   });
 
+  it('accepts a restored reason that exceeds the limit', () => {
+    const medication = buildMedication({ reason: 'a'.repeat(600) });
+
+    expect(listMessages({}, { medication, regimen: buildRegimen() })).toEqual([]);
+  });
+
   it('ignores the fields that the schedule type hides', () => {
     expect(listMessages({ scheduleType: 'prn', times: [], intervalDays: 'x' })).toEqual([]);
   });

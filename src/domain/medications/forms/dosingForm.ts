@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { createRefinement, type FieldErrors } from '../../forms/fieldErrors';
 import { createRequiredTextSchema, createTextSchema } from '../../forms/fieldSchemas';
 import { getAmountError, getIntegerError } from '../../numbers/numberErrors';
 import { localDateSchema, localTimeSchema } from '../../time/timeSchemas';
 import { regimenSchema } from '../medication';
-
-import { createRefinement, type FieldErrors } from './fieldErrors';
 
 const LABEL_MAX_LENGTH = 60;
 /** Ten years, the longest replacement interval of an intrauterine device. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRefinement, type FieldErrors } from '../../forms/fieldErrors';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -14,7 +15,6 @@ import { getFirstRegimen, getLastRegimen, getRegimenOnDate, hasSchedule } from '
 
 import { dosingFieldsSchema, getDosingErrors, type DosingValues } from './dosingForm';
 import { toDosing, toDosingValues } from './dosingValues';
-import { createRefinement, type FieldErrors } from './fieldErrors';
 
 export const REASON_MAX_LENGTH = 500;
 
@@ -27,7 +27,7 @@ export interface EditTarget {
 const medicationFieldsSchema = dosingFieldsSchema.extend({
   name: createRequiredTextSchema(NAME_MAX_LENGTH, 'Enter a name.'),
   form: createTextSchema(NAME_MAX_LENGTH),
-  reason: createTextSchema(REASON_MAX_LENGTH),
+  reason: z.string(),
   knownSideEffects: z.array(z.string()),
   remindersOn: z.boolean(),
   /** The first day of a changed dosing. Ignored while `isCorrection` is true. */
@@ -120,7 +120,8 @@ function getHistoryErrors(
 }
 
 export function createMedicationFormSchema(target?: EditTarget) {
-  return medicationFieldsSchema.superRefine(
+  const reason = createTextSchema(REASON_MAX_LENGTH, target?.medication.reason);
+  return medicationFieldsSchema.extend({ reason }).superRefine(
     createRefinement((values: MedicationValues) => {
       const errors = getDosingErrors(values);
       const isDosingValid = !Object.values(errors).some(Boolean);

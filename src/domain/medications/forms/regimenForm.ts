@@ -1,3 +1,4 @@
+import { createRefinement, type FieldErrors } from '../../forms/fieldErrors';
 import { addLocalDays, type LocalDate } from '../../time/localDate';
 import type { Regimen } from '../medication';
 import { applyDosing, moveStartDate, replaceRegimen, setEndDate } from '../regimenOperations';
@@ -5,7 +6,6 @@ import { areAdjacent, hasEndedBefore } from '../regimens';
 
 import { dosingFieldsSchema, getDosingErrors, type DosingValues } from './dosingForm';
 import { toDosing, toDosingValues } from './dosingValues';
-import { createRefinement, type FieldErrors } from './fieldErrors';
 import { hasDosingChanged, type EditTarget } from './medicationForm';
 
 const DEFAULT_STEP_DAYS = 7;

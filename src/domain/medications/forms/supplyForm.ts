@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRefinement } from '../../forms/fieldErrors';
 import { getQuantityError } from '../../numbers/numberErrors';
 import { formatEditableDecimal, parseDecimal } from '../../numbers/parseDecimal';
 import { toUpdate, type RecordChanges } from '../../records/recordChanges';
@@ -7,8 +8,6 @@ import { toLocalDate, type LocalDate } from '../../time/localDate';
 import type { Medication } from '../medication';
 import { getNearestRegimen } from '../regimens';
 import { getSupplyUnit, roundQuantity, type Supply } from '../supply';
-
-import { createRefinement } from './fieldErrors';
 
 /** Both quantities are in the unit that `getSupplyUnit` returns. */
 const supplyFieldsSchema = z.object({

@@ -1,4 +1,6 @@
+import { importHealthSignals } from '@/store/thunks/healthImportThunks';
 import { handleAppOpen } from '@/store/thunks/lifecycleThunks';
+import { deleteTimelineEntry } from '@/store/thunks/timelineThunks';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { openStore } from '@tests/support/openStore';
 
@@ -94,5 +96,39 @@ describe('automatic import', () => {
     await openApp('2027-01-09T09:00');
 
     expect(getRecords()).toEqual(expectedRecords);
+  });
+});
+
+describe('an imported day that she deleted', () => {
+  const date = '2027-01-08';
+
+  async function deleteImportedDay() {
+    const app = await openGrantedStore();
+    await app.openApp();
+    for (const event of app.getRecords().events.filter(({ localDate }) => localDate === date)) {
+      await app.store.dispatch(deleteTimelineEntry(event));
+    }
+    const listDaySamples = () =>
+      app.getRecords().samples.filter(({ localDate }) => localDate === date);
+    return { ...app, listDaySamples };
+  }
+
+  it('is not imported again automatically', async () => {
+    const { openApp, listDaySamples } = await deleteImportedDay();
+
+    await openApp('2027-01-09T09:00');
+
+    expect(listDaySamples()).toEqual([]);
+  });
+
+  it('is updated automatically once she has imported it again', async () => {
+    const { store, openApp, listDaySamples } = await deleteImportedDay();
+    await store.dispatch(
+      importHealthSignals({ types: ['steps'], range: { fromDate: date, toDate: date } })
+    );
+
+    await openApp('2027-01-09T09:00');
+
+    expect(listDaySamples()).toMatchObject([{ updatedAt: '2027-01-09T09:00:00.000Z' }]);
   });
 });
