@@ -1,6 +1,13 @@
 import type React from 'react';
 
-import { Card, CardRows, IconButton, RowContent, SectionHeader } from '@/components/common';
+import {
+  AppText,
+  Card,
+  CardRows,
+  IconButton,
+  RowContent,
+  SectionHeader,
+} from '@/components/common';
 import { describeLastTaken } from '@/domain/doses/doseText';
 import type { Medication } from '@/domain/medications/medication';
 import { getNearestRegimen } from '@/domain/medications/regimens';
@@ -60,7 +67,9 @@ export const AsNeededDoses: React.FC = () => {
   if (medications.length === 0) return null;
   return (
     <>
-      <SectionHeader title="As needed" />
+      <SectionHeader title="As needed">
+        <AppText variant="caption">Tap + to record a dose</AppText>
+      </SectionHeader>
       <Card>
         <CardRows>
           {medications.map(medication => (

@@ -7,7 +7,7 @@ import { Card, FormScreen, FormTextField } from '@/components/common';
 import { AmountFields } from '@/components/medications/form/AmountFields';
 import { DateFields } from '@/components/medications/form/DateFields';
 import { DetailsCard } from '@/components/medications/form/DetailsCard';
-import { DoseOptionsCard } from '@/components/medications/form/DoseOptionsCard';
+import { DoseOptionsCard, hasDoseOptions } from '@/components/medications/form/DoseOptionsCard';
 import { EffectiveDateCard } from '@/components/medications/form/EffectiveDateCard';
 import { MoreOptions } from '@/components/medications/form/MoreOptions';
 import { RemindersField } from '@/components/medications/form/RemindersField';
@@ -53,6 +53,7 @@ const MedicationForm: React.FC<MedicationFormProps> = ({ medication }) => {
       ? toMedicationValues(target, today, effectiveDate)
       : createMedicationValues(today),
   });
+  const usesDoseOptions = target !== undefined && hasDoseOptions(target.regimen);
   const isPlanned = target !== undefined && target.regimen.startDate > today;
 
   return (
@@ -69,18 +70,24 @@ const MedicationForm: React.FC<MedicationFormProps> = ({ medication }) => {
           <ScheduleFields />
           <RemindersField />
         </Card>
+        {usesDoseOptions && <DoseOptionsCard />}
         {target && <EffectiveDateCard regimen={target.regimen} />}
         <SchedulePreview
           control={form.control}
           buildRegimens={values => buildMedicationRegimens(values, target)}
         />
         <MoreOptions
+          hint={
+            usesDoseOptions
+              ? 'Start and end dates, reason and side effects'
+              : 'Start and end dates, strength, amounts by day and reason'
+          }
           fieldNames={['startDate', 'endDate', 'strength', 'amountOverrides', 'form', 'reason']}
         >
           <Card>
             <DateFields startHint="A date in the past adds no missed doses." />
           </Card>
-          <DoseOptionsCard />
+          {!usesDoseOptions && <DoseOptionsCard />}
           <DetailsCard />
         </MoreOptions>
       </FormScreen>

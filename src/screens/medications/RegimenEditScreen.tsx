@@ -7,7 +7,7 @@ import { AppText, Card, FormScreen } from '@/components/common';
 import { ConfirmButton } from '@/components/medications/ConfirmButton';
 import { AmountFields } from '@/components/medications/form/AmountFields';
 import { DateFields } from '@/components/medications/form/DateFields';
-import { DoseOptionsCard } from '@/components/medications/form/DoseOptionsCard';
+import { DoseOptionsCard, hasDoseOptions } from '@/components/medications/form/DoseOptionsCard';
 import { MoreOptions } from '@/components/medications/form/MoreOptions';
 import { ScheduleFields } from '@/components/medications/form/ScheduleFields';
 import { SchedulePreview } from '@/components/medications/form/SchedulePreview';
@@ -69,9 +69,16 @@ const RegimenForm: React.FC<RegimenTarget> = target => {
           control={form.control}
           buildRegimens={values => buildEditedRegimens(values, target)}
         />
-        <MoreOptions fieldNames={['strength', 'amountOverrides']}>
+        {hasDoseOptions(regimen) ? (
           <DoseOptionsCard />
-        </MoreOptions>
+        ) : (
+          <MoreOptions
+            hint="Strength and amounts by day"
+            fieldNames={['strength', 'amountOverrides']}
+          >
+            <DoseOptionsCard />
+          </MoreOptions>
+        )}
         {mode === 'correct' && regimen !== getFirstRegimen(medication) && (
           <ConfirmButton
             label="Remove this change"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, CardRows, FormField, FormTextField, SelectField } from '@/components/common';
 import type { DosingValues } from '@/domain/medications/forms/dosingForm';
+import type { Regimen } from '@/domain/medications/medication';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { SPACING } from '@/theme';
 
@@ -54,6 +55,11 @@ const OverrideFields: React.FC<OverrideFieldsProps> = ({ index, onRemove }) => {
     </View>
   );
 };
+
+/** Options in use are part of the dose, so a form shows them beside the amount. */
+export function hasDoseOptions({ strength, amountOverrides }: Regimen): boolean {
+  return strength !== '' || amountOverrides.length > 0;
+}
 
 /** The strength, and the amounts that differ by weekday or time. */
 export const DoseOptionsCard: React.FC = () => {

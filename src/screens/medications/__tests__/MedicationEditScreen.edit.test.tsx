@@ -27,6 +27,15 @@ describe('MedicationEditScreen for a stored medication', () => {
     expect(screen.queryByText('When does this change apply?')).toBeNull();
   });
 
+  it('shows an amount by weekday without "More options"', async () => {
+    const amountOverrides = [{ weekday: 0, time: null, amount: 2 }];
+    await openMedicationDetail(buildMedication({ regimen: { amountOverrides } }));
+
+    await pressButton('Edit');
+
+    expect(screen.getByLabelText('Different amount')).toHaveDisplayValue('2');
+  });
+
   it('closes without a prompt when she only opened the options', async () => {
     await openMedicationDetail(buildMedication());
     await pressButton('Edit');
