@@ -1,5 +1,4 @@
-import { expect, type Page } from '@playwright/test';
-import { extractText, getDocumentProxy } from 'unpdf';
+import { expect } from '@playwright/test';
 
 import { getPageLayout } from '@/domain/report/pageLayout';
 import { renderReportHtml } from '@/domain/report/reportHtml';
@@ -8,6 +7,8 @@ import { insertPageRule } from '@/services/pdf/pageRule';
 
 import { britishFormatter, buildCollections, buildEvent } from '../support/builders';
 import { test, type Preview } from '../support/preview';
+
+import { printPdf, shareReport } from './steps/reportSteps';
 
 const PAPER_SIZES = [
   { paperName: 'A4', locale: 'en-GB', expectedHeight: 842 },
@@ -18,29 +19,11 @@ const SCENARIOS = [
   { scenario: 'endometriosis', question: 'What are my options apart from the pill?' },
 ];
 
-/** Prints `page` to `report.pdf` in the test's output directory and extracts its text. */
-async function printPdf(page: Page) {
-  const path = test.info().outputPath('report.pdf');
-  const bytes = await page.pdf({ path, preferCSSPageSize: true });
-  const pdf = await getDocumentProxy(new Uint8Array(bytes));
-  const pageTexts = (await extractText(pdf)).text.map(text => text.replace(/\s+/g, ' '));
-  const { height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  return { pageTexts, text: pageTexts.join(' '), pageHeight: height };
-}
-
 async function openReportForm(preview: Preview, scenario: string): Promise<void> {
   await preview.openApp({ scenario, entitlement: 'pro' });
   await preview.pressButton(/, in \d+ days, /);
   await preview.pressButton(/^Health summary/);
   await preview.pressButton('Share report');
-}
-
-async function shareReport(preview: Preview) {
-  const popupPromise = preview.page.waitForEvent('popup');
-  await preview.pressButton('Share PDF');
-  const popup = await popupPromise;
-  await popup.getByRole('heading', { name: 'Health summary' }).waitFor();
-  return printPdf(popup);
 }
 
 for (const { paperName, locale, expectedHeight } of PAPER_SIZES) {
