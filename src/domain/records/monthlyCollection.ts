@@ -21,9 +21,16 @@ export interface MonthlyCollection<Item> {
 
 const EMPTY_MONTH: readonly never[] = [];
 
+const monthKeysByCollection = new WeakMap<object, MonthKey[]>();
+
 /** Lists the months that hold records, oldest first. */
 export function listMonthKeys(collection: MonthlyCollection<unknown>): MonthKey[] {
-  return Object.keys(collection.byMonth).sort();
+  let monthKeys = monthKeysByCollection.get(collection);
+  if (!monthKeys) {
+    monthKeys = Object.keys(collection.byMonth).sort();
+    monthKeysByCollection.set(collection, monthKeys);
+  }
+  return monthKeys.slice();
 }
 
 export function getMonthRecords<Item>(
@@ -43,8 +50,16 @@ export function createMonthlyAdapter<Item extends BaseRecord>(
     return getMonthKey(getDate(record));
   }
 
+  /** A new record is usually the latest, and Hermes sorts ordered input no faster than any other. */
   function sortByDate(records: Item[]): readonly Item[] {
-    return records.sort((left, right) => compareStrings(getDate(left), getDate(right)));
+    let previousDate = '';
+    for (const record of records) {
+      const date = getDate(record);
+      if (date < previousDate)
+        return records.sort((left, right) => compareStrings(getDate(left), getDate(right)));
+      previousDate = date;
+    }
+    return records;
   }
 
   /** A change that moves a record to another month becomes a delete and an insert. */

@@ -52,11 +52,20 @@ export function applyChanges<Item extends BaseRecord>(
   records: readonly Item[],
   changes: readonly RecordChange<Item>[]
 ): Item[] {
-  const recordsById = new Map<string, Item>();
-  for (const record of records) recordsById.set(record.id, record);
+  const outcomesById = new Map<string, Item | null>();
   for (const { before, after } of changes) {
-    if (before && before.id !== after?.id) recordsById.delete(before.id);
-    if (after) recordsById.set(after.id, after);
+    if (before) outcomesById.set(before.id, null);
+    if (after) outcomesById.set(after.id, after);
   }
-  return Array.from(recordsById.values());
+
+  const nextRecords: Item[] = [];
+  for (const record of records) {
+    const outcome = outcomesById.get(record.id);
+    if (outcome !== null) nextRecords.push(outcome ?? record);
+    if (outcome) outcomesById.delete(record.id);
+  }
+  for (const insertedRecord of outcomesById.values()) {
+    if (insertedRecord) nextRecords.push(insertedRecord);
+  }
+  return nextRecords;
 }

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
 import { appOpened } from '../actions';
 import { selectHasRemindersOn, selectReminderSources } from '../selectors/reminderSelectors';
 import { unsavedFormClosed } from '../slices/sessionSlice';
@@ -22,7 +24,11 @@ export function registerReminderListeners(startListening: StartListening): void 
     predicate: (action, state, previousState) =>
       appOpened.match(action) ||
       selectReminderSources(previousState) !== selectReminderSources(state),
-    effect: (_action, { dispatch }) => dispatch(reconcileReminders()),
+    effect: async (_action, { dispatch }) => {
+      // Her change is rendered and its write is started before planning takes the thread.
+      await yieldToEventLoop();
+      await dispatch(reconcileReminders());
+    },
   });
 
   startListening({

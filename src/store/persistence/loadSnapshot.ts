@@ -18,9 +18,13 @@ import {
   writeManifest,
   type Manifest,
 } from './manifest';
-import { assembleState, listPartitions } from './partitions';
+import { assembleState, listPartitions, parsePartitionName } from './partitions';
+import { shareRepeatedStrings } from './sharedStrings';
 import { StorageError } from './StorageError';
-import { parseChunks, readValues } from './storedJson';
+import { parseChunks } from './storedJson';
+
+/** The cost of `multiGet` is quadratic in the number of keys. */
+const READ_BATCH_SIZE = 100;
 
 export interface StorageSnapshot {
   state: PersistedState;
@@ -67,6 +71,25 @@ async function loadManifest(
   return manifest;
 }
 
+/** Parses each batch as it arrives, so the stored text is never in memory all at once. */
+async function readPartitions(storage: KeyValueStorage, manifest: Manifest) {
+  const partitions = Object.entries(manifest.partitions).map(([name, location]) => ({
+    name,
+    keys: listChunkKeys(name, location),
+  }));
+  const valuesByPartition = new Map<string, unknown>();
+  for (let index = 0; index < partitions.length; index += READ_BATCH_SIZE) {
+    const batch = partitions.slice(index, index + READ_BATCH_SIZE);
+    const chunksByKey = new Map(await storage.multiGet(batch.flatMap(({ keys }) => keys)));
+    for (const { name, keys } of batch) {
+      const value = parseChunks(keys, chunksByKey);
+      shareRepeatedStrings(parsePartitionName(name)[0], value);
+      valuesByPartition.set(name, value);
+    }
+  }
+  return { valuesByPartition, listedKeys: new Set(partitions.flatMap(({ keys }) => keys)) };
+}
+
 /** Reads and migrates the whole stored state. Rejects, without writing, when any part is unreadable. */
 export async function loadSnapshot(
   storage: KeyValueStorage,
@@ -76,21 +99,11 @@ export async function loadSnapshot(
   const schemaVersion = getLatestVersion(migrations);
   const storedKeys = await storage.getAllKeys();
   const manifest = await loadManifest(storage, storedKeys, schemaVersion);
-  const partitions = Object.entries(manifest.partitions).map(([name, location]) => ({
-    name,
-    keys: listChunkKeys(name, location),
-  }));
-  const chunksByKey = await readValues(
-    storage,
-    partitions.flatMap(({ keys }) => keys)
-  );
-  const valuesByPartition = new Map(
-    partitions.map(({ name, keys }) => [name, parseChunks(keys, chunksByKey)])
-  );
+  const { valuesByPartition, listedKeys } = await readPartitions(storage, manifest);
   const snapshot = {
     state: assembleState(initialState, valuesByPartition),
     manifest,
-    obsoleteKeys: storedKeys.filter(key => isChunkKey(key) && !chunksByKey.has(key)),
+    obsoleteKeys: storedKeys.filter(key => isChunkKey(key) && !listedKeys.has(key)),
     stalePartitions: [],
   };
   return manifest.schemaVersion < schemaVersion ? migrateSnapshot(snapshot, migrations) : snapshot;

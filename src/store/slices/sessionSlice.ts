@@ -5,13 +5,13 @@ import { toLocalDate, type Instant, type LocalDate } from '@/domain/time/localDa
 
 import { recordsChanged, slicesReplaced } from '../actions';
 
-export interface Toast {
+interface Toast {
   message: string;
   undoChanges?: RecordChanges;
 }
 
 /** State that lasts as long as the process and is never stored. */
-export interface SessionState {
+interface SessionState {
   /** Refreshed every minute, on every open and on every save. Thunks read the clock instead. */
   now: Instant;
   today: LocalDate;
