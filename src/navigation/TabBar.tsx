@@ -1,13 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/common';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { COLORS, MIN_TOUCH_SIZE, SPACING, TEXT_COLORS } from '@/theme';
 
 import { TABS } from './tabs';
+
+/** iOS has no trait for a tab: VoiceOver infers tabs from a parent with the tab bar trait. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** Tabs are as wide as their labels need, so that all five fit whole at 320 px. */
 export const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
@@ -18,7 +21,7 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets 
 
   if (isPushedScreen || isKeyboardVisible) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon, activeIcon }, index) => {
         const isActive = index === state.index;
         const tone = isActive ? 'accent' : 'secondary';

@@ -1,5 +1,7 @@
 import React from 'react';
 
+import { HasBottomBarContext } from '@/hooks/useBottomInset';
+
 import { appointmentRoutes } from './routes/appointmentRoutes';
 import { backupRoutes } from './routes/backupRoutes';
 import { checkInRoutes } from './routes/checkInRoutes';
@@ -22,7 +24,11 @@ interface TabStackProps {
 /** Every stack can push every screen, so Back always returns to where she came from. */
 const TabStack: React.FC<TabStackProps> = ({ rootName, rootScreen }) => (
   <Stack.Navigator screenOptions={useStackOptions()}>
-    <Stack.Screen name={rootName} component={rootScreen} />
+    <Stack.Screen
+      name={rootName}
+      component={rootScreen}
+      layout={({ children }) => <HasBottomBarContext value>{children}</HasBottomBarContext>}
+    />
     {appointmentRoutes}
     {backupRoutes}
     {checkInRoutes}

@@ -1,3 +1,3 @@
 export { BACKGROUND_GRADIENT, COLORS, TEXT_COLORS, type TextTone } from './colors';
 export { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from './layout';
-export { TEXT_STYLES, type TextVariant } from './typography';
+export { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from './typography';

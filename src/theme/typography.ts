@@ -8,6 +8,9 @@ export const FONT_FAMILIES = {
   bold: 'DMSans-Bold',
 } as const;
 
+/** Android's largest text size. iOS goes on to 3.6, where one word is wider than a small phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_STYLES = {
   largeTitle: {
     fontFamily: FONT_FAMILIES.title,

@@ -10,8 +10,12 @@ export async function runAndSettle(action?: () => unknown): Promise<void> {
     await action?.();
     await yieldToEventLoop();
   });
-  // Effects of the render above can start further promises.
-  await act(yieldToEventLoop);
+  // Effects of the render above can start further promises, and a new stack card opens after two
+  // animation frames, each of which is a timer under Jest.
+  await act(async () => {
+    await yieldToEventLoop();
+    await yieldToEventLoop();
+  });
 }
 
 function pressControl(

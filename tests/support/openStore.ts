@@ -6,6 +6,7 @@ import { getInitialState } from '@/store/rootReducer';
 import { startRuntime } from '@/store/startRuntime';
 import { loadRecords } from '@dev/scenarios/loadRecords';
 import { createFakeServices, type FakeServices } from '@dev/services.fake';
+import { createFakeStorage } from '@dev/storage.fake';
 
 export interface StoreOptions {
   /** A local date and time such as `2027-01-08T09:00`. Ignored when `services` is given. */
@@ -31,4 +32,11 @@ export async function openStore({
 /** Reads the records that a restart would find in `storage`. */
 export async function readStoredRecords(storage: KeyValueStorage): Promise<RecordArrays> {
   return toRecordArrays((await loadSnapshot(storage, getInitialState())).state);
+}
+
+/** Starts a new process on the same phone, in which no store is loaded and no UI is mounted. */
+export function restartProcess(services: FakeServices) {
+  // The old store keeps the original, so its late writes cannot reach the new process.
+  services.storage = createFakeStorage(new Map(services.storage.values));
+  return startRuntime(services);
 }

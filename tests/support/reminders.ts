@@ -1,10 +1,8 @@
 import type { RecordArrays } from '@/domain/records/records';
 import type { ReminderSources } from '@/domain/reminders/reminderPlan';
-import { startRuntime } from '@/store/startRuntime';
 import { handleAppOpen } from '@/store/thunks/lifecycleThunks';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import type { FakeServices } from '@dev/services.fake';
-import { createFakeStorage } from '@dev/storage.fake';
 
 import { buildCollections } from './builders';
 import { openStore, type StoreOptions } from './openStore';
@@ -44,11 +42,4 @@ export async function openStoreWithReminders(options: StoreOptions) {
   await context.store.dispatch(handleAppOpen());
   await yieldToEventLoop();
   return { ...context, scheduler: context.services.reminderScheduler };
-}
-
-/** Starts a new process on the same phone, in which no store is loaded and no UI is mounted. */
-export function restartProcess(services: FakeServices) {
-  // The old store keeps the original, so its late writes cannot reach the new process.
-  services.storage = createFakeStorage(new Map(services.storage.values));
-  return startRuntime(services);
 }

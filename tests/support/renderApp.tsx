@@ -14,7 +14,7 @@ import type { FakeServices } from '@dev/services.fake';
 import App from '../../App';
 
 import { pressButton, runAndSettle } from './interactions';
-import { openStore, type StoreOptions } from './openStore';
+import { openStore, restartProcess, type StoreOptions } from './openStore';
 
 /** Mounts the whole app on whatever `services.storage` holds, readable or not. */
 export async function launchApp(
@@ -60,7 +60,7 @@ export async function renderApp(options: StoreOptions = {}) {
     /** Discards the UI and the store, and launches again from storage. */
     async restartApp() {
       screen.unmount();
-      app.store = await (await launchApp(services)).loadStore();
+      app.store = await (await launchApp(services, restartProcess(services))).loadStore();
     },
   };
   return app;

@@ -5,10 +5,13 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import './setUpFastCheck';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}));
 
 // The preset reports version 1000.0.0, which makes the stack navigator use a deprecated API.
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { EmptyState, Screen } from '@/components/common';
+import { ScreenNoticesContext } from '@/components/common/Screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { selectIsAppLocked } from '@/store/selectors/appLockSelectors';
@@ -21,16 +22,19 @@ export const LockCover: React.FC = () => {
     return () => subscription.remove();
   }, []);
 
+  // Inside a sheet, the cover would otherwise inherit the toast and its Undo button.
   return (
-    <Screen variant="root" title="Perennial">
-      {isLocked && (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Perennial is locked"
-          hint="Unlock it the way you unlock your phone."
-          action={{ label: 'Unlock', onPress: handleUnlock }}
-        />
-      )}
-    </Screen>
+    <ScreenNoticesContext value={null}>
+      <Screen variant="root" title="Perennial">
+        {isLocked && (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="Perennial is locked"
+            hint="Unlock it the way you unlock your phone."
+            action={{ label: 'Unlock', onPress: handleUnlock }}
+          />
+        )}
+      </Screen>
+    </ScreenNoticesContext>
   );
 };

@@ -18,7 +18,8 @@ export const NoticeAnnouncer: React.FC = () => {
   const { clock } = useServices();
   const toast = useAppSelector(selectToast);
   const hasFailedWrite = useAppSelector(selectHasFailedWrite);
-  useAnnouncement(hasFailedWrite ? FAILED_WRITE_MESSAGE : toast?.message);
+  useAnnouncement(toast?.message, toast);
+  useAnnouncement(hasFailedWrite ? FAILED_WRITE_MESSAGE : null);
 
   useEffect(() => {
     if (!toast) return undefined;

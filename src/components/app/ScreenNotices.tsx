@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { selectHasFailedWrite, selectToast } from '@/store/selectors/sessionSelectors';
 import { commitState, saveChanges } from '@/store/thunks/saveThunks';
 import { COLORS, GUTTER, RADII, SPACING } from '@/theme';
@@ -17,12 +18,13 @@ export const ScreenNotices: React.FC = () => {
   const isFocused = useIsFocused();
   const toast = useAppSelector(selectToast);
   const hasFailedWrite = useAppSelector(selectHasFailedWrite);
+  const marginBottom = useBottomInset() + SPACING.sm;
   const undoChanges = toast?.undoChanges;
 
   if (!isFocused) return null;
   if (hasFailedWrite) {
     return (
-      <View style={[styles.notice, styles.failure]}>
+      <View style={[styles.notice, styles.failure, { marginBottom }]}>
         <AppText variant="caption" tone="error" role="alert">
           {FAILED_WRITE_MESSAGE}
         </AppText>
@@ -32,7 +34,7 @@ export const ScreenNotices: React.FC = () => {
   }
   if (!toast) return null;
   return (
-    <View style={[styles.notice, styles.toast]}>
+    <View style={[styles.notice, styles.toast, { marginBottom }]}>
       <AppText variant="label">{toast.message}</AppText>
       {undoChanges && (
         <Button
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
     marginHorizontal: GUTTER,
-    marginVertical: SPACING.sm,
+    marginTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.md,

@@ -1,7 +1,7 @@
 import type React from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_COLORS, TEXT_STYLES, type TextTone, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, TEXT_COLORS, TEXT_STYLES, type TextTone, type TextVariant } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,6 +18,7 @@ export const AppText: React.FC<AppTextProps> = ({
   ...textProps
 }) => (
   <Text
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     style={[
       TEXT_STYLES[variant],
       { color: TEXT_COLORS[tone], textAlign: align, flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type React from 'react';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -9,14 +9,22 @@ import { COLORS, GUTTER, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Coverable, CoverContext } from './Coverable';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 
 interface BottomSheetProps extends React.PropsWithChildren {
   title: string;
+  /** For a sheet that starts with a text input, which then sits above any keyboard. */
+  isFullHeight?: boolean;
   onClose: () => void;
 }
 
 /** Open while it is mounted. */
-export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, children }) => {
+export const BottomSheet: React.FC<BottomSheetProps> = ({
+  title,
+  isFullHeight = false,
+  onClose,
+  children,
+}) => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isCovered = useContext(CoverContext) !== null;
@@ -37,25 +45,25 @@ export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, childr
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <Pressable
             aria-hidden
+            accessible={false}
             onPress={onClose}
-            style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+            style={[!isFullHeight && styles.expanded, { minHeight: insets.top + SPACING.xl }]}
           />
-          <View style={styles.sheet} onAccessibilityEscape={onClose}>
+          <View
+            style={[styles.sheet, isFullHeight && styles.expanded]}
+            onAccessibilityEscape={onClose}
+          >
             <View style={styles.header}>
               <AppText variant="heading" role="heading">
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + SPACING.lg },
-              ]}
+            <KeyboardAwareScrollView
+              contentStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
             >
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           </View>
         </KeyboardAvoidingView>
       </Coverable>
@@ -65,7 +73,7 @@ export const BottomSheet: React.FC<BottomSheetProps> = ({ title, onClose, childr
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: COLORS.scrim },
-  dismissArea: { flexGrow: 1 },
+  expanded: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: SPACING.xl,

@@ -68,6 +68,7 @@ export const ChipGroup: React.FC<ChipGroupProps> = ({ layout = 'wrap', children 
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

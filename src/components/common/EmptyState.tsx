@@ -18,7 +18,7 @@ export const EmptyState: React.FC<EmptyStateProps> = ({ icon, title, hint, actio
   <View style={styles.container}>
     <View style={styles.message}>
       <Icon name={icon} size={48} color={COLORS.lavender} />
-      <AppText variant="heading" align="center">
+      <AppText variant="heading" role="heading" align="center">
         {title}
       </AppText>
       <AppText variant="caption" align="center">

@@ -6,17 +6,23 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
-/** The views of the errors on screen, which the enclosing form scrolls to. */
-export const ErrorViewsContext = createContext<Set<View> | null>(null);
+interface FormErrors {
+  /** The views of the errors on screen, which the form scrolls to. */
+  errorViews: Set<View>;
+  /** Each Save announces the remaining errors again. */
+  submitCount: number;
+}
+
+export const FormErrorsContext = createContext<FormErrors | null>(null);
 
 interface FieldErrorProps {
   message: string | undefined;
 }
 
 export const FieldError: React.FC<FieldErrorProps> = ({ message }) => {
-  const errorViews = useContext(ErrorViewsContext);
+  const { errorViews, submitCount } = useContext(FormErrorsContext) ?? {};
   const viewRef = useRef<View>(null);
-  useAnnouncement(message);
+  useAnnouncement(message, submitCount);
 
   useEffect(() => {
     const view = viewRef.current;

@@ -1,12 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { SPACING } from '@/theme';
 
 import { Button } from './Button';
-import { ErrorViewsContext } from './FieldError';
+import { FieldError, FormErrorsContext } from './FieldError';
 import { FormExitGuard } from './FormExitGuard';
 import { Screen, type ScreenProps } from './Screen';
 
@@ -16,11 +16,13 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel?: string;
-  /** The form closes when this resolves. A failed write keeps her entry under a banner. */
+  /** The form closes when this resolves, and stays open with an error when it rejects. */
   onSubmit: (values: Output) => Promise<unknown>;
   /** Navigates away after a save; defaults to going back. */
   onSaved?: () => void;
 }
+
+const SUBMIT_ERROR_MESSAGE = 'This could not be saved. Please try again.';
 
 /** Leaves room above an error for its field and label. */
 const ERROR_SCROLL_MARGIN = 160;
@@ -42,37 +44,50 @@ export const FormScreen = <Values extends FieldValues, Output>({
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
   const [isSaved, setIsSaved] = useState(false);
+  const [submitError, setSubmitError] = useState<string>();
+  const { submitCount } = useFormState({ control: form.control });
+  const formErrors = useMemo(() => ({ errorViews, submitCount }), [errorViews, submitCount]);
 
-  const [handleSave, isSaving] = useAsyncAction(() =>
-    form.handleSubmit(async values => {
-      await onSubmit(values);
-      setIsSaved(true);
-    })()
-  );
+  const [handleSave, isSaving] = useAsyncAction(async () => {
+    setSubmitError(undefined);
+    try {
+      await form.handleSubmit(async values => {
+        await onSubmit(values);
+        setIsSaved(true);
+      })();
+    } catch {
+      setSubmitError(SUBMIT_ERROR_MESSAGE);
+    }
+  });
 
   useEffect(() => {
     const content = contentRef.current;
-    if (isSaving || !content || errorViews.size === 0) return;
+    if (submitCount === 0 || !content || errorViews.size === 0) return;
     void Promise.all([...errorViews].map(view => measureTop(view, content))).then(tops => {
       scrollViewRef.current?.scrollTo({
         y: Math.max(0, Math.min(...tops) - ERROR_SCROLL_MARGIN),
         animated: false,
       });
     });
-  }, [errorViews, isSaving]);
+  }, [errorViews, submitCount]);
 
   return (
     <Screen
       {...headerProps}
       scrollViewRef={scrollViewRef}
-      footer={<Button label={saveLabel} isBusy={isSaving || isSaved} onPress={handleSave} />}
+      footer={
+        <>
+          <FieldError message={submitError} />
+          <Button label={saveLabel} isBusy={isSaving || isSaved} onPress={handleSave} />
+        </>
+      }
     >
       <FormExitGuard control={form.control} isSaved={isSaved} onSaved={onSaved} />
-      <ErrorViewsContext value={errorViews}>
+      <FormErrorsContext value={formErrors}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}
         </View>
-      </ErrorViewsContext>
+      </FormErrorsContext>
     </Screen>
   );
 };

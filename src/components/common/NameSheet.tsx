@@ -32,7 +32,7 @@ export const NameSheet: React.FC<NameSheetProps> = ({ title, label, onAdd, onClo
   );
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet isFullHeight title={title} onClose={onClose}>
       <FormTextField
         control={form.control}
         name="name"

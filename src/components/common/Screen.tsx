@@ -1,12 +1,20 @@
 import type React from 'react';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ScrollView,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HasBottomBarContext, useBottomInset } from '@/hooks/useBottomInset';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { COLORS, GUTTER, SPACING } from '@/theme';
 
 import { GradientBackground } from './GradientBackground';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps, React.PropsWithChildren {
@@ -14,7 +22,7 @@ export interface ScreenProps extends ScreenHeaderProps, React.PropsWithChildren 
   layout?: 'scroll' | 'list';
   /** Pinned below the content and above the keyboard. */
   footer?: React.ReactNode;
-  scrollViewRef?: React.Ref<ScrollView>;
+  scrollViewRef?: React.RefObject<ScrollView | null>;
 }
 
 /** App-wide notices, drawn at the bottom of each screen's content. */
@@ -22,9 +30,16 @@ export const ScreenNoticesContext = createContext<React.ReactNode>(null);
 
 /** Returns the `contentContainerStyle` that keeps content clear of the edges and the home bar. */
 export function useContentInsets(): ViewStyle {
-  const insets = useSafeAreaInsets();
-  return { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: insets.bottom + SPACING.xl };
+  return { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: useBottomInset() + SPACING.xl };
 }
+
+const ScrollingContent: React.FC<Pick<ScreenProps, 'scrollViewRef' | 'children'>> = props => (
+  <KeyboardAwareScrollView
+    {...props}
+    style={styles.fill}
+    contentStyle={[useContentInsets(), styles.content]}
+  />
+);
 
 const ScreenFooter: React.FC<React.PropsWithChildren> = ({ children }) => {
   const insets = useSafeAreaInsets();
@@ -41,7 +56,7 @@ export const Screen: React.FC<ScreenProps> = ({
   children,
   ...headerProps
 }) => {
-  const contentInsets = useContentInsets();
+  const hasBottomBar = useContext(HasBottomBarContext) || Boolean(footer);
   const notices = useContext(ScreenNoticesContext);
 
   return (
@@ -49,21 +64,16 @@ export const Screen: React.FC<ScreenProps> = ({
       {/* Android is edge-to-edge and does not resize the window, so both systems need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...headerProps} />
-        <View style={styles.fill}>
-          {layout === 'scroll' ? (
-            <ScrollView
-              ref={scrollViewRef}
-              keyboardShouldPersistTaps="handled"
-              style={styles.fill}
-              contentContainerStyle={[contentInsets, styles.content]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {notices}
-        </View>
+        <HasBottomBarContext value={hasBottomBar}>
+          <View style={styles.fill}>
+            {layout === 'scroll' ? (
+              <ScrollingContent scrollViewRef={scrollViewRef}>{children}</ScrollingContent>
+            ) : (
+              children
+            )}
+            {notices}
+          </View>
+        </HasBottomBarContext>
         {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </GradientBackground>

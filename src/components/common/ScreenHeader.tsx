@@ -17,7 +17,7 @@ export interface ScreenHeaderProps {
 }
 
 /** The header does not scroll, so its text grows less than the content's. */
-const MAX_FONT_SCALE = 1.15;
+const HEADER_MAX_FONT_SCALE = 1.15;
 
 const BackButton: React.FC = () => {
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export const ScreenHeader: React.FC<ScreenHeaderProps> = ({
           role="heading"
           align={align}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -52,7 +52,7 @@ export const ScreenHeader: React.FC<ScreenHeaderProps> = ({
             variant={isPushed ? 'caption' : 'body'}
             tone="secondary"
             align={align}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -1,7 +1,7 @@
 import type React from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/theme';
+import { COLORS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 import { INPUT_BOX_STYLE } from './FieldFrame';
 import { Icon } from './Icon';
@@ -30,6 +30,8 @@ export const SearchBar: React.FC<SearchBarProps> = ({ label, value, onChange, au
       autoCapitalize="none"
       autoCorrect={false}
       keyboardAppearance="dark"
+      cursorColor={COLORS.accent}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       returnKeyType="search"
       style={styles.input}
     />

@@ -17,7 +17,8 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: it has a role and a label, and shows that it is pressed. */
 export const Touchable: React.FC<TouchableProps> = ({
   label,
-  role = 'button',
+  accessibilityRole,
+  role = accessibilityRole ? undefined : 'button',
   disabled,
   onPress,
   style,
@@ -25,6 +26,7 @@ export const Touchable: React.FC<TouchableProps> = ({
 }) => (
   <Pressable
     role={role}
+    accessibilityRole={accessibilityRole}
     aria-label={label}
     disabled={disabled}
     onPress={() => onPress()}

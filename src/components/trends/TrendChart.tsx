@@ -95,7 +95,8 @@ export const TrendChart: React.FC<TrendChartProps> = ({
         {pointText}
       </AppText>
       <Touchable
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not step through the points.
+        accessibilityRole="adjustable"
         label={label}
         aria-valuetext={pointText}
         accessibilityActions={ADJUST_ACTIONS}

@@ -1,8 +1,11 @@
 import type React from 'react';
+import { Image, StyleSheet } from 'react-native';
 
 import { Button, Card, CardRows, DisclaimerCard, RowContent, Screen } from '@/components/common';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { acceptDisclaimer } from '@/store/thunks/settingsThunks';
+
+import appMark from '../../../assets/images/splash-icon.png';
 
 const WelcomeScreen: React.FC = () => {
   const dispatch = useAppDispatch();
@@ -11,6 +14,7 @@ const WelcomeScreen: React.FC = () => {
       variant="root"
       title="Perennial"
       subtitle="Your health, through every stage of life"
+      actions={<Image aria-hidden source={appMark} style={styles.mark} />}
       footer={<Button label="I understand" onPress={() => void dispatch(acceptDisclaimer())} />}
     >
       <Card>
@@ -36,5 +40,9 @@ const WelcomeScreen: React.FC = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  mark: { width: 56, height: 56 },
+});
 
 export default WelcomeScreen;

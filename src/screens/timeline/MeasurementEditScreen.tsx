@@ -12,6 +12,7 @@ import {
   toMeasurementFormValues,
 } from '@/domain/measurements/measurementForms';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useCloseWhenMissing } from '@/hooks/useCloseWhenMissing';
 import { useServices } from '@/hooks/useServices';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectMeasurementById, selectMeasurements } from '@/store/selectors/measurementSelectors';
@@ -30,6 +31,7 @@ const MeasurementEditScreen: React.FC<AppScreenProps<'MeasurementEdit'>> = ({ ro
   const { regionCode } = useServices().systemSettings.getLocalePreferences();
   const today = useAppSelector(selectToday);
   const measurement = useAppSelector(state => selectMeasurementById(state, sampleId));
+  useCloseWhenMissing(sampleId !== undefined && !measurement);
   const template = useAppSelector(state => selectMeasurementById(state, templateSampleId));
   const weightUnit = getDefaultWeightUnit(useAppSelector(selectMeasurements), regionCode);
   const maximumDate = getMaximumEntryDate(today, measurement?.date);

@@ -3,12 +3,8 @@ import { toDelete } from '@/domain/records/recordChanges';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { createFakeServices } from '@dev/services.fake';
 import { buildMedication } from '@tests/support/builders';
-import { readStoredRecords } from '@tests/support/openStore';
-import {
-  deliverNotifications,
-  openStoreWithReminders,
-  restartProcess,
-} from '@tests/support/reminders';
+import { readStoredRecords, restartProcess } from '@tests/support/openStore';
+import { deliverNotifications, openStoreWithReminders } from '@tests/support/reminders';
 
 import { recordsChanged } from '../actions';
 import { recordDose } from '../thunks/doseThunks';

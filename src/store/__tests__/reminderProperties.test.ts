@@ -9,8 +9,8 @@ import { addLocalDays, combineDateAndTime, listDates, toLocalDate } from '@/doma
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { createFakeServices } from '@dev/services.fake';
 import { buildDoseLog, buildMedication } from '@tests/support/builders';
-import { readStoredRecords } from '@tests/support/openStore';
-import { openStoreWithReminders, restartProcess } from '@tests/support/reminders';
+import { readStoredRecords, restartProcess } from '@tests/support/openStore';
+import { openStoreWithReminders } from '@tests/support/reminders';
 import { setTimeZone } from '@tests/support/timeZone';
 
 import { handleAppOpen } from '../thunks/lifecycleThunks';

@@ -30,7 +30,7 @@ describe('TrendsScreen', () => {
     await openTrends(RECORDS);
 
     expect(
-      screen.getByRole('slider', { name: 'Mood averaged 3.7, 30 of 30 days logged' })
+      screen.getByRole('adjustable', { name: 'Mood averaged 3.7, 30 of 30 days logged' })
     ).toBeOnTheScreen();
   });
 
@@ -45,7 +45,7 @@ describe('TrendsScreen', () => {
 
   it('shows the value nearest to a tap', async () => {
     await openTrends(RECORDS);
-    const chart = screen.getByRole('slider');
+    const chart = screen.getByRole('adjustable');
 
     fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 0, locationY: 100 } });
     await runAndSettle(() => fireEvent.press(chart));
@@ -56,11 +56,11 @@ describe('TrendsScreen', () => {
   it('lets a screen reader step through the values', async () => {
     await openTrends(RECORDS);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Thu 7 Jan: 4.0' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Thu 7 Jan: 4.0' });
   });
 
   it('includes days before the range in the comparison of an early marker', async () => {
