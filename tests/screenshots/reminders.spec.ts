@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { createPreview, test, type Preview } from '../support/preview';
+import { test, type Preview } from '../support/preview';
 
 async function openReminderSettings(preview: Preview): Promise<void> {
   await preview.openTab('More');
@@ -36,7 +36,7 @@ for (const mode of ['denied', 'blocked', 'inexact']) {
   });
 }
 
-test('the notice after a time-zone change', async ({ preview, browser }) => {
+test('the notice after a time-zone change', async ({ preview, openContext }) => {
   await preview.openApp({ scenario: 'hrt' });
   await preview
     .getControl('button', /^Taken:/)
@@ -44,13 +44,11 @@ test('the notice after a time-zone change', async ({ preview, browser }) => {
     .click();
   await preview.getText('1 dose taken').waitFor();
 
-  const sydneyContext = await browser.newContext({
+  const sydneyPreview = await openContext({
     timezoneId: 'Australia/Sydney',
     storageState: await preview.page.context().storageState({ indexedDB: true }),
   });
-  const sydneyPreview = createPreview(await sydneyContext.newPage(), preview.fontScale);
   await sydneyPreview.openApp({}, '2027-01-08T22:00:00Z');
   await sydneyPreview.getText('Your time zone has changed').waitFor();
   await captureScreen(sydneyPreview, 'reminders-time-zone');
-  await sydneyContext.close();
 });

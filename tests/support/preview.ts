@@ -1,4 +1,10 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 
 export interface PreviewOptions {
   fontScale: number;
@@ -52,25 +58,50 @@ export function createPreview(page: Page, fontScale = 1) {
 
 export type Preview = ReturnType<typeof createPreview>;
 
-/** Every browser test fails on an uncaught error and on any request that leaves localhost. */
-export const test = baseTest.extend<PreviewOptions & { preview: Preview }>({
+interface PreviewFixtures {
+  /** Fails the test on an uncaught error in `context`, and on any request that leaves localhost. */
+  guardContext: (context: BrowserContext) => Promise<void>;
+  preview: Preview;
+  /** Opens another browser context, which stands for another phone or time zone. */
+  openContext: (options?: BrowserContextOptions) => Promise<Preview>;
+}
+
+const isExternalUrl = (url: URL) => url.hostname !== 'localhost';
+
+export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   fontScale: [1, { option: true }],
-  async preview({ page, context, fontScale }, runTest) {
-    const externalUrls: string[] = [];
-    const pageErrors: string[] = [];
-    const isExternalUrl = (url: URL) => url.hostname !== 'localhost';
-    await context.route(isExternalUrl, route => {
-      externalUrls.push(route.request().url());
-      return route.abort();
-    });
-    await context.routeWebSocket(isExternalUrl, socket => {
-      externalUrls.push(socket.url());
-    });
-    page.on('pageerror', error => pageErrors.push(error.message));
+  guardContext: [
+    async ({ context: defaultContext }, runTest) => {
+      const externalUrls: string[] = [];
+      const pageErrors: string[] = [];
+      async function guardContext(context: BrowserContext): Promise<void> {
+        await context.route(isExternalUrl, route => {
+          externalUrls.push(route.request().url());
+          return route.abort();
+        });
+        await context.routeWebSocket(isExternalUrl, socket => {
+          externalUrls.push(socket.url());
+        });
+        context.on('weberror', webError => pageErrors.push(webError.error().message));
+      }
+      await guardContext(defaultContext);
 
-    await runTest(createPreview(page, fontScale));
+      await runTest(guardContext);
 
-    expect(externalUrls).toEqual([]);
-    expect(pageErrors).toEqual([]);
+      expect(externalUrls).toEqual([]);
+      expect(pageErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
+  preview: ({ page, fontScale }, runTest) => runTest(createPreview(page, fontScale)),
+  async openContext({ browser, guardContext, fontScale }, runTest) {
+    const contexts: BrowserContext[] = [];
+    await runTest(async options => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      await guardContext(context);
+      return createPreview(await context.newPage(), fontScale);
+    });
+    await Promise.all(contexts.map(context => context.close()));
   },
 });
