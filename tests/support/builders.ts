@@ -62,6 +62,7 @@ export function buildMedication({
     status: 'active',
     regimens: [buildRegimen(regimen)],
     trackingStartedAt: UPDATED_AT,
+    hasYearOnlyDates: false,
     stopReason: '',
     supplyCount: null,
     ...overrides,

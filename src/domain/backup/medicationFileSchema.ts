@@ -74,11 +74,18 @@ export function createMedicationFileSchema(exportedAt: Instant): z.ZodType<Medic
     value => addDefaultRegimens(value, toLocalDate(new Date(exportedAt))),
     medicationSchema
       .extend({ regimens: regimensSchema })
-      .partial({ updatedAt: true, trackingStartedAt: true, stopReason: true, supplyCount: true })
+      .partial({
+        updatedAt: true,
+        hasYearOnlyDates: true,
+        trackingStartedAt: true,
+        stopReason: true,
+        supplyCount: true,
+      })
       .transform(medication => ({
         ...medication,
         updatedAt: medication.updatedAt ?? exportedAt,
         trackingStartedAt: medication.trackingStartedAt ?? exportedAt,
+        hasYearOnlyDates: medication.hasYearOnlyDates ?? false,
         stopReason: medication.stopReason ?? '',
         supplyCount: medication.supplyCount ?? null,
       }))

@@ -4,6 +4,7 @@ import { joinParts } from '@/utils/text';
 import type { CheckIn } from '../checkIns/checkIn';
 import { FLOW_DESCRIPTIONS } from '../checkIns/checkInText';
 import type { DoseLog } from '../doses/doseLog';
+import { toCourseDate } from '../medications/courseDates';
 import type { Medication, Regimen } from '../medications/medication';
 import { getNearestRegimen, isMedicationActive } from '../medications/regimens';
 import { describeRegimen } from '../medications/regimenText';
@@ -78,6 +79,10 @@ function createDoseColumns(medicationsById: MedicationsById): CsvColumns<DoseLog
   };
 }
 
+function truncateCourseDate(medication: Medication, date: LocalDate): string {
+  return date.slice(0, DATE_LENGTHS[toCourseDate(medication, date).datePrecision]);
+}
+
 function createMedicationColumns(
   today: LocalDate,
   formatter: DateFormatter
@@ -85,8 +90,8 @@ function createMedicationColumns(
   return {
     Medication: row => row.name,
     Form: row => row.form,
-    From: row => row.startDate,
-    To: row => row.endDate,
+    From: row => truncateCourseDate(row, row.startDate),
+    To: row => row.endDate && truncateCourseDate(row, row.endDate),
     Amount: row => row.doseAmount,
     Unit: row => row.doseUnit,
     Strength: row => row.strength,

@@ -1,5 +1,5 @@
-import type { Medication } from '@/domain/medications/medication';
-import { addLocalDays, toLocalNoon, type LocalDate } from '@/domain/time/localDate';
+import type { Medication } from '../medications/medication';
+import { addLocalDays, toLocalNoon, type LocalDate } from '../time/localDate';
 
 import { listDosesOnDate } from './schedule';
 import { listNextDoses } from './upcomingDoses';

@@ -41,6 +41,8 @@ export const medicationSchema = baseRecordSchema.extend({
   status: z.enum(['active', 'stopped']),
   /** Ordered by `startDate`, never overlapping. */
   regimens: z.array(regimenSchema).min(1),
+  /** When true, a first start on 1 January and an end on 31 December stand for their years. */
+  hasYearOnlyDates: z.boolean(),
   /** Doses scheduled at or before this instant are never marked missed. */
   trackingStartedAt: instantSchema,
   stopReason: z.string(),
@@ -67,6 +69,7 @@ export function createMedication(
     knownSideEffects: [],
     remindersOn: false,
     status: 'active',
+    hasYearOnlyDates: false,
     stopReason: '',
     supplyCount: null,
     ...fields,

@@ -61,6 +61,7 @@ export function planMedicationSave(
     name: values.name,
     form: values.form,
     reason: values.reason,
+    hasYearOnlyDates: values.hasYearOnlyDates,
     knownSideEffects: deduplicateNames(values.knownSideEffects),
     remindersOn: values.remindersOn && hasSchedule(regimens),
   };

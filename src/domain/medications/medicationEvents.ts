@@ -8,6 +8,7 @@ import {
 import type { RecordCollections } from '../records/records';
 import type { DateFormatter } from '../time/dateFormatter';
 import { toLocalDate } from '../time/localDate';
+import { getCoveredRange } from '../timeline/approximateDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
 import {
   createTimelineEvent,
@@ -15,6 +16,7 @@ import {
   type TimelineEvent,
 } from '../timeline/timelineEvent';
 
+import { toCourseDate } from './courseDates';
 import type { Medication } from './medication';
 import { listRegimenChanges, type RegimenChange } from './regimenChanges';
 
@@ -35,19 +37,28 @@ export function listMedicationEvents(
 }
 
 export function createMedicationEvent(
-  { id, name }: Medication,
+  medication: Medication,
   { date, description }: Pick<RegimenChange, 'date' | 'description'>,
   context: ChangeContext
 ): TimelineEvent {
+  const { id, name } = medication;
   return createTimelineEvent(
-    { kind: 'medication_change', localDate: date, title: name, body: description, refId: id },
+    {
+      kind: 'medication_change',
+      ...toCourseDate(medication, date),
+      title: name,
+      body: description,
+      refId: id,
+    },
     context
   );
 }
 
 /** One date holds at most one stop and one start, change or resume. */
 function isEventOfChange(event: TimelineEvent, { date, kind }: RegimenChange): boolean {
-  return event.localDate === date && event.body.startsWith('Stopped') === (kind === 'stopped');
+  const isStop = kind === 'stopped';
+  const { fromDate, toDate } = getCoveredRange(event);
+  return (isStop ? toDate : fromDate) === date && event.body.startsWith('Stopped') === isStop;
 }
 
 /** A resume on the next day at another amount reads as a dose change, but her reason must stay. */
@@ -55,7 +66,7 @@ function isPastStopWithReason(event: TimelineEvent, medication: Medication, now:
   return (
     event.body.startsWith('Stopped: ') &&
     event.localDate <= toLocalDate(now) &&
-    medication.regimens.some(({ endDate }) => endDate === event.localDate)
+    medication.regimens.some(({ endDate }) => endDate === getCoveredRange(event).toDate)
   );
 }
 
@@ -112,10 +123,13 @@ export function planMedicationEvents(
       newChange?.kind === 'stopped' && newChange !== newChanges[newChanges.length - 1];
     const isReworded = newChange && newChange.description !== oldChange.description;
     const body = isReworded && !isEarlierStop ? newChange.description : event.body;
-    const localDate = newChange?.date ?? event.localDate;
-    const date = localDate === event.localDate ? event.date : getEventInstant(localDate, now);
-    if (after.name !== event.title || body !== event.body || localDate !== event.localDate) {
-      eventChanges.push(toUpdate(event, { title: after.name, body, localDate, date }, now));
+    const { localDate, datePrecision } = newChange ? toCourseDate(after, newChange.date) : event;
+    const isRedated = localDate !== event.localDate || datePrecision !== event.datePrecision;
+    const date = isRedated ? getEventInstant(localDate, now) : event.date;
+    if (after.name !== event.title || body !== event.body || isRedated) {
+      eventChanges.push(
+        toUpdate(event, { title: after.name, body, localDate, datePrecision, date }, now)
+      );
     }
   }
 

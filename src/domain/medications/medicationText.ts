@@ -4,17 +4,21 @@ import { getCycleDay } from '../doses/schedule';
 import type { DateFormatter } from '../time/dateFormatter';
 import type { LocalDate } from '../time/localDate';
 
+import { formatCourseDate } from './courseDates';
 import type { Medication, Regimen } from './medication';
 import { getFirstRegimen, getLastRegimen, getNearestRegimen, isMedicationActive } from './regimens';
 
 /** "since 4 Jan 2027", "from 1 Feb 2027", "2 Nov 2026 – 3 Jan 2027" */
 export function describeRegimenDates(
+  medication: Medication,
   { startDate, endDate }: Regimen,
   today: LocalDate,
-  { formatDate }: DateFormatter
+  formatter: DateFormatter
 ): string {
-  if (endDate === null) return `${startDate > today ? 'from' : 'since'} ${formatDate(startDate)}`;
-  return joinParts([formatDate(startDate), endDate !== startDate && formatDate(endDate)], ' – ');
+  const startText = formatCourseDate(medication, startDate, formatter);
+  if (endDate === null) return `${startDate > today ? 'from' : 'since'} ${startText}`;
+  const endText = formatCourseDate(medication, endDate, formatter);
+  return joinParts([startText, endText !== startText && endText], ' – ');
 }
 
 function describeCycleDay(regimen: Regimen, today: LocalDate): string {
@@ -29,8 +33,9 @@ function describeCycleDay(regimen: Regimen, today: LocalDate): string {
 export function describeMedicationStatus(
   medication: Medication,
   today: LocalDate,
-  { formatDate }: DateFormatter
+  formatter: DateFormatter
 ): string {
+  const formatDate = (date: LocalDate) => formatCourseDate(medication, date, formatter);
   const { endDate } = getLastRegimen(medication);
   if (!isMedicationActive(medication, today)) {
     const stopText = joinParts(['Stopped', endDate && formatDate(endDate)], ' ');

@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { Card, FormScreen, FormTextField } from '@/components/common';
 import { AmountFields } from '@/components/medications/form/AmountFields';
-import { DateFields } from '@/components/medications/form/DateFields';
+import { CourseDatesCard } from '@/components/medications/form/CourseDatesCard';
 import { DetailsCard } from '@/components/medications/form/DetailsCard';
 import { DoseOptionsCard, hasDoseOptions } from '@/components/medications/form/DoseOptionsCard';
 import { EffectiveDateCard } from '@/components/medications/form/EffectiveDateCard';
@@ -84,9 +84,7 @@ const MedicationForm: React.FC<MedicationFormProps> = ({ medication }) => {
           }
           fieldNames={['startDate', 'endDate', 'strength', 'amountOverrides', 'form', 'reason']}
         >
-          <Card>
-            <DateFields startHint="A date in the past adds no missed doses." />
-          </Card>
+          <CourseDatesCard />
           {!usesDoseOptions && <DoseOptionsCard />}
           <DetailsCard />
         </MoreOptions>

@@ -21,7 +21,7 @@ const RegimenRow: React.FC<EditTarget> = ({ medication, regimen }) => {
   const today = useAppSelector(selectToday);
   const { startDate } = regimen;
   const description = describeRegimen(regimen, formatter);
-  const dates = describeRegimenDates(regimen, today, formatter);
+  const dates = describeRegimenDates(medication, regimen, today, formatter);
   const isPlanned = startDate > today;
 
   return (

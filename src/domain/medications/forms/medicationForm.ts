@@ -30,6 +30,7 @@ const medicationFieldsSchema = dosingFieldsSchema.extend({
   reason: z.string(),
   knownSideEffects: z.array(z.string()),
   remindersOn: z.boolean(),
+  hasYearOnlyDates: z.boolean(),
   /** The first day of a changed dosing. Ignored while `isCorrection` is true. */
   effectiveDate: localDateSchema,
   isCorrection: z.boolean(),
@@ -45,6 +46,7 @@ export function createMedicationValues(today: LocalDate): MedicationValues {
     reason: '',
     knownSideEffects: [],
     remindersOn: true,
+    hasYearOnlyDates: false,
     effectiveDate: today,
     isCorrection: false,
   };
@@ -68,6 +70,7 @@ export function toMedicationValues(
     knownSideEffects,
     // An as-needed medication that gains a schedule starts with reminders on, like a new one.
     remindersOn: remindersOn || !hasSchedule(medication.regimens),
+    hasYearOnlyDates: medication.hasYearOnlyDates,
     startDate: getFirstRegimen(medication).startDate,
     endDate: getLastRegimen(medication).endDate,
     effectiveDate: isInForce ? defaultEffectiveDate : regimen.startDate,

@@ -1,6 +1,7 @@
 import { compareStrings } from '@/utils/collections';
 import { joinParts, normalizeText } from '@/utils/text';
 
+import { formatCourseDate } from '../../medications/courseDates';
 import type { Medication } from '../../medications/medication';
 import type { RegimenChange } from '../../medications/regimenChanges';
 import { getNearestRegimen } from '../../medications/regimens';
@@ -53,9 +54,10 @@ function listCourses(context: SummaryContext): Course[] {
 }
 
 function describeCourseDates(
-  { startDate, lastChangeDate, stop }: Course,
-  { formatDate }: DateFormatter
+  { medication, startDate, lastChangeDate, stop }: Course,
+  formatter: DateFormatter
 ): string {
+  const formatDate = (date: LocalDate) => formatCourseDate(medication, date, formatter);
   if (stop) return `${formatDate(startDate)} – ${formatDate(stop.date)}`;
   return joinParts(
     [`Started ${formatDate(startDate)}`, lastChangeDate && `changed ${formatDate(lastChangeDate)}`],
