@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { Chip, ChipGroup, FormTextField } from '@/components/common';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { MeasurementFields } from '@/domain/measurements/measurementChanges';
-import type { MeasurementFormValues } from '@/domain/measurements/measurementForms';
+import type { MeasurementFormValues } from '@/domain/measurements/measurementFormValues';
 import { formatSeriesLabel } from '@/domain/measurements/measurementSeries';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { selectMeasurementSeries } from '@/store/selectors/measurementSelectors';

@@ -55,14 +55,11 @@ const regimenFileSchema = regimenSchema
 /** A medication without `regimens` is read as the single regimen in its top-level fields. */
 function addDefaultRegimens(value: unknown, exportDate: LocalDate): unknown {
   if (!isJsonObject(value)) return value;
-  const regimen = { ...value };
   const { status, endDate } = value;
-  const isOngoing = endDate === null || (typeof endDate === 'string' && endDate > exportDate);
-  if (status === 'stopped' && isOngoing) {
-    // The regimen would read as still being taken. She had stopped by the day of the export.
-    regimen.endDate = String(value.startDate) > exportDate ? value.startDate : exportDate;
-  }
-  return { regimens: [regimen], ...value };
+  // She stopped before this planned end, so the real end is unknown; see `inferStopDate`.
+  const isStoppedEarly =
+    status === 'stopped' && typeof endDate === 'string' && endDate > exportDate;
+  return { regimens: [{ ...value, endDate: isStoppedEarly ? null : endDate }], ...value };
 }
 
 export function createMedicationFileSchema(exportedAt: Instant): z.ZodType<Medication> {

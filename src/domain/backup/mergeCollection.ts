@@ -16,72 +16,78 @@ export interface MergedCollection<Item> {
   findRecord: (id: string) => Item | undefined;
 }
 
+/** The versions of one id. */
+interface Versions<Item> {
+  latest: Item;
+  latestIncoming: Item | null;
+  /** The index in the merged records; -1 until the id is added. */
+  mergedIndex: number;
+}
+
 export function pickLaterRecord<Item extends BaseRecord>(first: Item, second: Item): Item {
   return second.updatedAt > first.updatedAt ? second : first;
 }
 
-/** Keeps the later version of each id, at the index of the id's first occurrence. */
-function* deduplicateIds<Item extends BaseRecord>(records: readonly Item[]) {
-  const uniqueRecords: Item[] = [];
-  const indexesById = new Map<string, number>();
-  yield* forEachItem(records, record => {
-    const index = indexesById.get(record.id) ?? uniqueRecords.length;
-    indexesById.set(record.id, index);
-    uniqueRecords[index] = pickLaterRecord(uniqueRecords[index] ?? record, record);
-  });
-  return {
-    records: uniqueRecords,
-    findRecord: (id: string) => uniqueRecords[indexesById.get(id) ?? -1],
-  };
-}
-
-export function mergeById<Item extends BaseRecord>(
+function* indexVersions<Item extends BaseRecord>(
   localRecords: readonly Item[],
   incomingRecords: readonly Item[]
-): SlicedTask<MergedCollection<Item>> {
-  return deduplicateIds(localRecords.concat(incomingRecords));
+): SlicedTask<Map<string, Versions<Item>>> {
+  const versionsById = new Map<string, Versions<Item>>();
+
+  function addVersion(record: Item): Versions<Item> {
+    let versions = versionsById.get(record.id);
+    if (!versions) {
+      versions = { latest: record, latestIncoming: null, mergedIndex: -1 };
+      versionsById.set(record.id, versions);
+    }
+    versions.latest = pickLaterRecord(versions.latest, record);
+    return versions;
+  }
+
+  yield* forEachItem(localRecords, addVersion);
+  yield* forEachItem(incomingRecords, record => {
+    const versions = addVersion(record);
+    versions.latestIncoming = pickLaterRecord(versions.latestIncoming ?? record, record);
+  });
+  return versionsById;
 }
 
-/** Merges by id, then joins the records that share a natural key. */
-export function* mergeByNaturalKey<Item extends BaseRecord>(
+/** Keeps the later version of each id, then joins the records that `joinRule` gives one key. */
+export function* mergeCollection<Item extends BaseRecord>(
   localRecords: readonly Item[],
   incomingRecords: readonly Item[],
-  { getNaturalKey, joinRecords }: JoinRule<Item>
+  joinRule?: JoinRule<Item>
 ): SlicedTask<MergedCollection<Item>> {
-  const incoming = yield* deduplicateIds(incomingRecords);
-  const latest = yield* mergeById(localRecords, incoming.records);
+  const versionsById = yield* indexVersions(localRecords, incomingRecords);
   const records: Item[] = [];
   const indexesByKey = new Map<string | null, number>();
-  const indexesById = new Map<string, number>();
 
-  function addRecord(record: Item): void {
-    const key = getNaturalKey(record);
+  function addRecord(record: Item, versions: Versions<Item>): void {
+    const key = joinRule?.getNaturalKey(record) ?? null;
     const index = indexesByKey.get(key) ?? records.length;
     if (key !== null) indexesByKey.set(key, index);
-    indexesById.set(record.id, index);
+    versions.mergedIndex = index;
 
     const existingRecord = records[index];
-    const keptRecord = existingRecord ? joinRecords(existingRecord, record) : record;
-    records[index] = keptRecord;
-    if (existingRecord)
-      addSupersededVersion(keptRecord.id === record.id ? existingRecord.id : record.id);
+    if (existingRecord && joinRule) {
+      const joinedRecord = joinRule.joinRecords(existingRecord, record);
+      records[index] = joinedRecord;
+      addSupersededVersion(joinedRecord.id === record.id ? existingRecord.id : record.id);
+    } else {
+      records.push(record);
+    }
   }
 
   // A join that drops an id leaves the file's older version of it without a counterpart. A second
   // merge would add that version, so this one does, which keeps merging idempotent.
-  const revisitedIds = new Set<string>();
   function addSupersededVersion(droppedId: string): void {
-    const incomingRecord = incoming.findRecord(droppedId);
-    if (
-      !incomingRecord ||
-      incomingRecord === latest.findRecord(droppedId) ||
-      revisitedIds.has(droppedId)
-    )
-      return;
-    revisitedIds.add(droppedId);
-    addRecord(incomingRecord);
+    const versions = versionsById.get(droppedId);
+    const supersededVersion = versions?.latestIncoming;
+    if (!supersededVersion || supersededVersion === versions.latest) return;
+    versions.latestIncoming = null;
+    addRecord(supersededVersion, versions);
   }
 
-  yield* forEachItem(latest.records, addRecord);
-  return { records, findRecord: id => records[indexesById.get(id) ?? -1] };
+  yield* forEachItem([...versionsById.values()], versions => addRecord(versions.latest, versions));
+  return { records, findRecord: id => records[versionsById.get(id)?.mergedIndex ?? -1] };
 }

@@ -11,7 +11,8 @@ import {
   EVENT_JOIN_RULE,
   SAMPLE_JOIN_RULE,
 } from './joinRules';
-import { mergeById, mergeByNaturalKey, type MergedCollection } from './mergeCollection';
+import { mergeCollection, type MergedCollection } from './mergeCollection';
+import { inferStopDate } from './undatedStops';
 import { createUnknownMedications } from './unknownMedications';
 
 export type MergeResult = { [Name in CollectionName]: MergedCollection<RecordTypes[Name]> };
@@ -44,26 +45,29 @@ function relinkAppointment(appointment: Appointment, events: MergeResult['events
 }
 
 /** The sliced form of `mergeRecords`. Each collection is merged after those that it refers to. */
-export function* mergeCollections(
+export function* mergeAllCollections(
   local: RecordArrays,
   incoming: RecordArrays
 ): SlicedTask<MergeResult> {
-  const checkIns = yield* mergeByNaturalKey(local.checkIns, incoming.checkIns, CHECK_IN_JOIN_RULE);
-  const doseLogs = yield* mergeByNaturalKey(local.doseLogs, incoming.doseLogs, DOSE_LOG_JOIN_RULE);
-  const samples = yield* mergeByNaturalKey(local.samples, incoming.samples, SAMPLE_JOIN_RULE);
-  const experiments = yield* mergeById(local.experiments, incoming.experiments);
+  const checkIns = yield* mergeCollection(local.checkIns, incoming.checkIns, CHECK_IN_JOIN_RULE);
+  const doseLogs = yield* mergeCollection(local.doseLogs, incoming.doseLogs, DOSE_LOG_JOIN_RULE);
+  const samples = yield* mergeCollection(local.samples, incoming.samples, SAMPLE_JOIN_RULE);
+  const experiments = yield* mergeCollection(local.experiments, incoming.experiments);
 
-  const knownMedications = [...local.medications, ...incoming.medications];
-  const medications = yield* mergeById(
+  const knownMedications = [
+    ...local.medications,
+    ...incoming.medications.map(medication => inferStopDate(medication, incoming)),
+  ];
+  const medications = yield* mergeCollection(
     knownMedications,
     yield* createUnknownMedications(knownMedications, [doseLogs.records, checkIns.records])
   );
-  const events = yield* mergeByNaturalKey(
+  const events = yield* mergeCollection(
     yield* mapItems(local.events, event => relinkEvent(event, { checkIns, samples })),
     yield* mapItems(incoming.events, event => relinkEvent(event, { checkIns, samples })),
     EVENT_JOIN_RULE
   );
-  const appointments = yield* mergeById(
+  const appointments = yield* mergeCollection(
     local.appointments.map(appointment => relinkAppointment(appointment, events)),
     incoming.appointments.map(appointment => relinkAppointment(appointment, events))
   );
@@ -90,5 +94,5 @@ export function mergeRecords(
   localRecords: RecordArrays,
   incomingRecords: RecordArrays
 ): RecordArrays {
-  return getMergedRecords(runTaskSync(mergeCollections(localRecords, incomingRecords)));
+  return getMergedRecords(runTaskSync(mergeAllCollections(localRecords, incomingRecords)));
 }

@@ -1,4 +1,4 @@
-import { forEachBatch, type SlicedTask } from '@/utils/slicedTask';
+import { forEachItem, type SlicedTask } from '@/utils/slicedTask';
 
 import type { BaseRecord } from '../records/baseRecord';
 import {
@@ -14,22 +14,25 @@ import {
   type RecordArrays,
   type RecordCollections,
 } from '../records/records';
-import type { MonthKey } from '../time/localDate';
+import { getMonthKey, type LocalDate, type MonthKey } from '../time/localDate';
 
-function* rebuildMonths<Item extends BaseRecord>(
+type DatedRecord = BaseRecord & ({ localDate: LocalDate } | { date: LocalDate });
+
+function getRecordMonth(record: DatedRecord): MonthKey {
+  return getMonthKey('localDate' in record ? record.localDate : record.date);
+}
+
+function* rebuildMonths<Item extends DatedRecord>(
   adapter: MonthlyAdapter<Item>,
   records: readonly Item[],
   previousCollection: MonthlyCollection<Item>
 ): SlicedTask<MonthlyCollection<Item>> {
   const recordsByMonth = new Map<MonthKey, Item[]>();
-  yield* forEachBatch(records, batch => {
-    for (const [monthKey, batchRecords] of Object.entries(
-      adapter.createCollection(batch).byMonth
-    )) {
-      const monthRecords = recordsByMonth.get(monthKey) ?? [];
-      monthRecords.push(...batchRecords);
-      recordsByMonth.set(monthKey, monthRecords);
-    }
+  yield* forEachItem(records, record => {
+    const monthKey = getRecordMonth(record);
+    const monthRecords = recordsByMonth.get(monthKey);
+    if (monthRecords) monthRecords.push(record);
+    else recordsByMonth.set(monthKey, [record]);
   });
 
   const byMonth: Record<MonthKey, readonly Item[]> = {};

@@ -11,9 +11,15 @@ import {
 } from '../records/records';
 import type { LocalDate } from '../time/localDate';
 
-import { COLLECTION_NAMES, countRecords, countStoredRecords, type Backup } from './backup';
+import {
+  COLLECTION_NAMES,
+  countRecords,
+  countStoredRecords,
+  hasRecords,
+  type Backup,
+} from './backup';
 import { countDanglingReferences } from './danglingReferences';
-import { getMergedRecords, mergeCollections, type MergeResult } from './mergeRecords';
+import { getMergedRecords, mergeAllCollections, type MergeResult } from './mergeRecords';
 import { rebuildCollections } from './rebuildCollections';
 
 export type RestoreMode = 'merge' | 'replace';
@@ -39,9 +45,9 @@ export interface RestorePlan extends Record<RestoreMode, RestoreOutcome> {
   danglingReferenceCount: number;
 }
 
-/** How often planning visits each record, approximately. It only scales the progress. */
-const PASSES_PER_INCOMING_RECORD = 11;
-const PASSES_PER_LOCAL_RECORD = 4;
+/** How often planning one mode visits each record, approximately. It only scales the progress. */
+const PASSES_PER_INCOMING_RECORD = 4.5;
+const PASSES_PER_LOCAL_RECORD = 1.5;
 
 function* countChanges(localRecords: RecordArrays, result: MergeResult): SlicedTask<ChangeCounts> {
   const counts = { addedCount: 0, updatedCount: 0, removedCount: 0 };
@@ -83,19 +89,22 @@ function* buildPlan(
   }
 
   // Merging into nothing applies the merge rules to the file's own duplicates and references.
-  const fileResult = yield* mergeCollections(createEmptyRecords(), backup);
+  const fileResult = yield* mergeAllCollections(createEmptyRecords(), backup);
   const uniqueMedicationIds = [...new Set(backup.medications.map(({ id }) => id))];
   const uniqueCount = countRecords({
     ...getMergedRecords(fileResult),
     medications: uniqueMedicationIds,
   });
+  const replace = yield* buildOutcome(fileResult);
   return {
     backup,
     localCollections,
     duplicateCount: countRecords(backup) - uniqueCount,
     danglingReferenceCount: yield* countDanglingReferences(backup, fileResult),
-    replace: yield* buildOutcome(fileResult),
-    merge: yield* buildOutcome(yield* mergeCollections(localRecords, backup)),
+    replace,
+    merge: hasRecords(localCollections)
+      ? yield* buildOutcome(yield* mergeAllCollections(localRecords, backup))
+      : replace,
   };
 }
 
@@ -105,10 +114,11 @@ export function planRestore(
   today: LocalDate,
   onProgress?: ProgressListener
 ): Promise<RestorePlan> {
-  const visitCount =
+  const modeCount = hasRecords(localCollections) ? 2 : 1;
+  const visitsPerMode =
     countRecords(backup) * PASSES_PER_INCOMING_RECORD +
     countStoredRecords(localCollections) * PASSES_PER_LOCAL_RECORD;
   return runTask(buildPlan(localCollections, backup, today), count =>
-    onProgress?.(Math.min(1, count / visitCount))
+    onProgress?.(Math.min(1, count / (modeCount * visitsPerMode)))
   );
 }

@@ -4,38 +4,19 @@ import { createRequiredTextSchema, createTextSchema, NAME_MAX_LENGTH } from '../
 import { createPastDateSchema } from '../forms/pastDate';
 import {
   describeAmbiguousDecimal,
-  formatEditableDecimal,
   isAmbiguousDecimal,
   parseDecimal,
 } from '../numbers/parseDecimal';
 import type { LocalDate } from '../time/localDate';
 
-import {
-  LAB_TYPE_PREFIX,
-  SYSTOLIC_TYPE,
-  WEIGHT_TYPE,
-  type Measurement,
-  type MeasurementKind,
-} from './measurement';
+import { LAB_TYPE_PREFIX, SYSTOLIC_TYPE, WEIGHT_TYPE } from './measurement';
 import type { MeasurementFields } from './measurementChanges';
+import type { MeasurementFormValues } from './measurementFormValues';
 
 const UNIT_MAX_LENGTH = 20;
 const MAX_WEIGHT_OR_PRESSURE = 999;
 const MAX_LAB_MAGNITUDE = 999_999_999;
 const NEGATIVE_DECIMAL_PATTERN = /^[-−–](\d*[.,])?\d+$/;
-
-/** The inputs of every kind, so that switching `kind` keeps what she has typed. */
-export interface MeasurementFormValues {
-  kind: MeasurementKind;
-  date: LocalDate;
-  weight: string;
-  weightUnit: string;
-  systolic: string;
-  diastolic: string;
-  labName: string;
-  labValue: string;
-  labUnit: string;
-}
 
 function describeInvalidNumber(text: string, example: string): string {
   if (!isAmbiguousDecimal(text)) return `Enter a number, such as ${example}.`;
@@ -128,46 +109,4 @@ export function createMeasurementFormSchema(maximumDate: LocalDate) {
           };
       }
     });
-}
-
-function formatInputNumber(value: number | null): string {
-  return value === null ? '' : formatEditableDecimal(value);
-}
-
-/** Returns an empty form. It takes the kind, name and unit of `template`, when given. */
-export function createMeasurementFormValues(
-  date: LocalDate,
-  weightUnit: string,
-  template?: Measurement
-): MeasurementFormValues {
-  return {
-    kind: template?.kind ?? 'weight',
-    date,
-    weight: '',
-    weightUnit: template?.kind === 'weight' ? template.unit : weightUnit,
-    systolic: '',
-    diastolic: '',
-    labName: template?.kind === 'lab' ? template.name : '',
-    labValue: '',
-    labUnit: template?.kind === 'lab' ? template.unit : '',
-  };
-}
-
-const VALUE_FIELDS = { weight: 'weight', bloodPressure: 'systolic', lab: 'labValue' } as const;
-
-export function toMeasurementFormValues(measurement: Measurement): MeasurementFormValues {
-  return {
-    ...createMeasurementFormValues(measurement.date, measurement.unit, measurement),
-    [VALUE_FIELDS[measurement.kind]]: formatInputNumber(measurement.value),
-    diastolic: formatInputNumber(measurement.diastolicValue),
-  };
-}
-
-/** Returns the unit of the latest weight in `measurements`, else the usual one in `regionCode`. */
-export function getDefaultWeightUnit(
-  measurements: readonly Measurement[],
-  regionCode: string | null
-): string {
-  const latestWeight = measurements.filter(({ kind }) => kind === 'weight').pop();
-  return latestWeight?.unit ?? (regionCode === 'US' ? 'lb' : 'kg');
 }

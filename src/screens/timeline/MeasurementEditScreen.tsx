@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { Card, DateField, FormField, FormScreen, SegmentedControl } from '@/components/common';
 import { MeasurementInputs } from '@/components/measurements/MeasurementInputs';
 import { getMaximumEntryDate } from '@/domain/forms/pastDate';
+import { createMeasurementFormSchema } from '@/domain/measurements/measurementForms';
 import {
-  createMeasurementFormSchema,
   createMeasurementFormValues,
   getDefaultWeightUnit,
   toMeasurementFormValues,
-} from '@/domain/measurements/measurementForms';
+} from '@/domain/measurements/measurementFormValues';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useCloseWhenMissing } from '@/hooks/useCloseWhenMissing';
 import { useServices } from '@/hooks/useServices';

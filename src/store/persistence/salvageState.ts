@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES } from '@/domain/backup/backup';
 import { createRecordFileSchemas, settingsFileSchema } from '@/domain/backup/fileSchemas';
-import { getMergedRecords, mergeCollections } from '@/domain/backup/mergeRecords';
+import { getMergedRecords, mergeAllCollections } from '@/domain/backup/mergeRecords';
 import { rebuildCollections } from '@/domain/backup/rebuildCollections';
 import { migrateData } from '@/domain/migrations/migrations';
 import { createEmptyRecords, type RecordCollections } from '@/domain/records/records';
@@ -68,7 +68,7 @@ function* collectValidRecords(
       if (result.success) validRecords.push(result.data);
     });
   }
-  const uniqueRecords = getMergedRecords(yield* mergeCollections(createEmptyRecords(), records));
+  const uniqueRecords = getMergedRecords(yield* mergeAllCollections(createEmptyRecords(), records));
   return yield* rebuildCollections(uniqueRecords, initialState);
 }
 

@@ -55,12 +55,6 @@ describe('parseBackup with only the required fields', () => {
     ]);
   });
 
-  it('ends a stopped medication that has no endDate on the day of the export', async () => {
-    const { medications } = await parseBackup(text.replace('"active"', '"stopped"'));
-
-    expect(medications[0]?.regimens).toMatchObject([{ endDate: '2026-07-02' }]);
-  });
-
   it("derives a dose's date and time in the device's time zone", async () => {
     setTimeZone('America/Los_Angeles');
 

@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { buildManualSample } from '@tests/support/historyBuilders';
 
 import { toMeasurements } from '../measurement';
+import { createMeasurementFormSchema } from '../measurementForms';
 import {
-  createMeasurementFormSchema,
   createMeasurementFormValues,
   toMeasurementFormValues,
   type MeasurementFormValues,
-} from '../measurementForms';
+} from '../measurementFormValues';
 
 const TODAY = '2027-01-08';
 

@@ -16,7 +16,6 @@ describe('medication sections', () => {
     { status: 'active', endDate: '2027-01-10', expectedKey: 'medications' },
     { status: 'active', endDate: '2027-01-09', expectedKey: 'stopped' },
     { status: 'stopped', endDate: '2027-01-10', expectedKey: 'stopped' },
-    { status: 'stopped', endDate: null, expectedKey: 'stopped' },
   ] as const)(
     'lists status $status with endDate $endDate under $expectedKey',
     ({ status, endDate, expectedKey }) => {
@@ -25,6 +24,28 @@ describe('medication sections', () => {
       expect(listLabels(summarizeRecords({ medications }), expectedKey)).toEqual(['Levothyroxine']);
     }
   );
+
+  it('counts as-needed use out of the days on which the medication was in force', () => {
+    const medications = [
+      buildMedication({ regimen: { scheduleType: 'prn', startDate: '2027-01-07' } }),
+    ];
+    const doseLogs = [buildDoseLog({ scheduledAt: null })];
+
+    expect(listRows(summarizeRecords({ medications, doseLogs }), 'medications')[0]?.[2]).toContain(
+      'Used on 1 of 4 days'
+    );
+  });
+
+  it('explains a missed dose', () => {
+    const records = {
+      medications: [buildMedication()],
+      doseLogs: [buildDoseLog({ status: 'missed' })],
+    };
+
+    expect(summarizeRecords(records).sections.find(({ key }) => key === 'medications')?.note).toBe(
+      'Missed means that no dose was recorded.'
+    );
+  });
 
   it('reports one daily maximum for each unit', () => {
     const regimens = [

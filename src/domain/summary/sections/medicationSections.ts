@@ -19,9 +19,8 @@ interface Course {
   startDate: LocalDate;
   /** The latest dose or schedule change after `startDate`. */
   lastChangeDate: LocalDate | undefined;
-  /** Undefined while active, and for a medication restored as stopped without an end date. */
+  /** Undefined while active. */
   stop: RegimenChange | undefined;
-  isActive: boolean;
 }
 
 function getLatestCourse(
@@ -37,7 +36,6 @@ function getLatestCourse(
   // A planned last day is still a day of use, unless she has stopped the medication.
   const hasEnded =
     lastChange?.kind === 'stopped' && (lastChange.date < range.toDate || isMarkedStopped);
-  const hasUndatedStop = isMarkedStopped && medication.regimens.some(({ endDate }) => !endDate);
   return {
     medication,
     startDate: start.date,
@@ -45,7 +43,6 @@ function getLatestCourse(
       .filter(({ kind, date }) => kind === 'changed' && date > start.date)
       .pop()?.date,
     stop: hasEnded ? lastChange : undefined,
-    isActive: !hasEnded && !hasUndatedStop,
   };
 }
 
@@ -89,12 +86,27 @@ function buildMedicationTable(
   return { title: isSelection ? `${title} (a selection)` : title, layout: 'table', rows };
 }
 
+function buildCourseTable(
+  title: string,
+  courses: Course[],
+  context: SummaryContext
+): SectionContent {
+  const medicationIds = courses.map(({ medication }) => medication.id);
+  const hasMissedDose = context.doseLogs.some(
+    log => log.status === 'missed' && medicationIds.includes(log.medicationId)
+  );
+  const rows = courses.map(course => buildCourseRow(course, context));
+  const note = hasMissedDose ? 'Missed means that no dose was recorded.' : undefined;
+  return { ...buildMedicationTable(title, rows, context), note };
+}
+
 export function buildActiveMedicationSection(context: SummaryContext): SectionContent {
-  const rows = listCourses(context)
-    .filter(course => course.isActive)
-    .map(course => buildCourseRow(course, context))
-    .sort((left, right) => compareStrings(normalizeText(left.label), normalizeText(right.label)));
-  return buildMedicationTable('Active medications', rows, context);
+  const courses = listCourses(context)
+    .filter(course => !course.stop)
+    .sort((left, right) =>
+      compareStrings(normalizeText(left.medication.name), normalizeText(right.medication.name))
+    );
+  return buildCourseTable('Active medications', courses, context);
 }
 
 export function buildChangeSection(context: SummaryContext): SectionContent {
@@ -107,9 +119,8 @@ export function buildChangeSection(context: SummaryContext): SectionContent {
 
 /** Covers her whole history, latest start first. */
 export function buildStoppedMedicationSection(context: SummaryContext): SectionContent {
-  const rows = listCourses(context)
-    .filter(course => !course.isActive)
-    .sort((left, right) => compareStrings(right.startDate, left.startDate))
-    .map(course => buildCourseRow(course, context));
-  return buildMedicationTable('Tried and stopped', rows, context);
+  const courses = listCourses(context)
+    .filter(course => course.stop)
+    .sort((left, right) => compareStrings(right.startDate, left.startDate));
+  return buildCourseTable('Tried and stopped', courses, context);
 }

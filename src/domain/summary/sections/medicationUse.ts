@@ -6,8 +6,9 @@ import type { CheckIn } from '../../checkIns/checkIn';
 import { calculateAdherence } from '../../doses/adherence';
 import type { DoseLog } from '../../doses/doseLog';
 import type { Medication } from '../../medications/medication';
-import { getNearestRegimen } from '../../medications/regimens';
+import { getNearestRegimen, getRegimenOnDate } from '../../medications/regimens';
 import { formatDose } from '../../medications/regimenText';
+import { listDates, type DateRange } from '../../time/localDate';
 import type { SummaryContext } from '../summaryContext';
 import { formatDayRatio } from '../summaryText';
 
@@ -21,20 +22,26 @@ function describeScheduledUse(logs: readonly DoseLog[]): string | null {
 function describeAsNeededUse(
   medication: Medication,
   logs: readonly DoseLog[],
-  rangeDayCount: number
+  range: DateRange
 ): string | null {
   const takenLogs = logs.filter(log => log.scheduledAt === null && log.status === 'taken');
   const days = [...groupBy(takenLogs, log => log.date)].map(([date, dayLogs]) => ({
+    date,
     regimen: getNearestRegimen(medication, date),
     doseCount: dayLogs.length,
     amount: dayLogs.reduce((sum, log) => sum + log.amount, 0),
   }));
   if (days.length === 0) return null;
 
+  const availableDates = listDates(range.fromDate, range.toDate).filter(date =>
+    getRegimenOnDate(medication, date)
+  );
+  // A dose can be logged outside every regimen.
+  const availableDayCount = new Set([...availableDates, ...days.map(({ date }) => date)]).size;
   const maximums = [...groupBy(days, day => formatDose(day.regimen, 1)).values()]
     .map(group => group.reduce((maximum, day) => (day.amount > maximum.amount ? day : maximum)))
     .map(day => `${formatDose(day.regimen, day.amount)} in ${formatCount(day.doseCount, 'dose')}`);
-  return `Used on ${formatDayRatio(days.length, rangeDayCount)}\nMost in a day: ${maximums.join('; ')}`;
+  return `Used on ${formatDayRatio(days.length, availableDayCount)}\nMost in a day: ${maximums.join('; ')}`;
 }
 
 function describeBenefit(checkIns: readonly CheckIn[]): string | null {
@@ -51,7 +58,7 @@ export function describeMedicationUse(medication: Medication, context: SummaryCo
   return joinParts(
     [
       describeScheduledUse(logs),
-      describeAsNeededUse(medication, logs, context.dayCount),
+      describeAsNeededUse(medication, logs, context.range),
       describeBenefit(context.productCheckIns.filter(isOfMedication)),
     ],
     '\n'
