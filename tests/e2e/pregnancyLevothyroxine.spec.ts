@@ -74,7 +74,7 @@ test('a pregnancy summary shows weekend amounts and TSH results', async ({ previ
     await preview.pressButton(/^Health summary/);
     await expectTexts(preview, [
       'since 23 Nov 2026',
-      '100 µg, every day at 07:00; 200 µg on Saturday',
+      '100 µg, every day at 07:00; 200 µg on Saturday and Sunday',
       '2.1 mU/L on 2 Feb 2027',
       'Previously 4.2 mU/L on 5 Jan 2027',
     ]);

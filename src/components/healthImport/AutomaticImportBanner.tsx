@@ -3,7 +3,7 @@ import type React from 'react';
 import { Banner } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { selectHasAutomaticImportFailed } from '@/store/selectors/entitlementSelectors';
+import { selectHasAutomaticImportFailed } from '@/store/selectors/healthImportSelectors';
 import { runAutomaticImport } from '@/store/thunks/healthImportThunks';
 
 export const AutomaticImportBanner: React.FC = () => {

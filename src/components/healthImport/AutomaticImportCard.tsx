@@ -3,7 +3,8 @@ import type React from 'react';
 import { Badge, Card, SectionHeader, SwitchRow } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { selectIsAutomaticImportOn, selectIsPro } from '@/store/selectors/entitlementSelectors';
+import { selectIsPro } from '@/store/selectors/entitlementSelectors';
+import { selectIsAutomaticImportOn } from '@/store/selectors/healthImportSelectors';
 import { selectSettings } from '@/store/selectors/settingsSelectors';
 import { updateSettings } from '@/store/thunks/settingsThunks';
 

@@ -1,6 +1,6 @@
 import type { DoseLog } from './doseLog';
 
-export interface Adherence {
+interface Adherence {
   takenCount: number;
   skippedCount: number;
   missedCount: number;

@@ -1,6 +1,8 @@
+import { groupBy } from '@/utils/collections';
+
 import { countDaysBetween, type LocalDate, type LocalTime } from '../time/localDate';
 
-import type { Regimen } from './medication';
+import type { AmountOverride, Regimen } from './medication';
 
 /** The part of a regimen that says how much and when, without the dates it is in force. */
 export type Dosing = Omit<Regimen, 'startDate' | 'endDate'>;
@@ -39,6 +41,18 @@ export function getPeriodDayIndex(dosing: Dosing, date: LocalDate): number {
   const periodDays = getPeriodDays(dosing);
   const remainder = countDaysBetween(dosing.anchorDate, date) % periodDays;
   return (remainder + periodDays) % periodDays;
+}
+
+/** Joins the weekdays that share an amount and a time. Empty `weekdays` match any. */
+export function groupAmountOverrides(overrides: readonly AmountOverride[]) {
+  const groups = groupBy(overrides, ({ amount, time, weekday }) =>
+    JSON.stringify([amount, time, weekday === null])
+  );
+  return [...groups.values()].map(group => ({
+    amount: group[0].amount,
+    time: group[0].time,
+    weekdays: group.flatMap(({ weekday }) => weekday ?? []),
+  }));
 }
 
 function getAmountsKey({ doseAmount, doseUnit, strength, amountOverrides }: Dosing): string {

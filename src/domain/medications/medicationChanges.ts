@@ -87,7 +87,7 @@ function planWithdrawnDoses(
   context: MedicationContext
 ) {
   const today = toLocalDate(context.now);
-  if (resumeDate <= today) return [];
+  if (medication.status !== 'stopped' || resumeDate <= today) return [];
   const range = { fromDate: today, toDate: today };
   const doses = iterateUnloggedDoses({ ...medication, status: 'active' }, records.doseLogs, range);
   return [...doses].map(dose => toInsert(createDoseLog(dose, 'skipped', context)));

@@ -126,10 +126,10 @@ export function planMedicationEvents(
     const { localDate, datePrecision } = newChange ? toCourseDate(after, newChange.date) : event;
     const isRedated = localDate !== event.localDate || datePrecision !== event.datePrecision;
     const date = isRedated ? getEventInstant(localDate, now) : event.date;
-    if (after.name !== event.title || body !== event.body || isRedated) {
-      eventChanges.push(
-        toUpdate(event, { title: after.name, body, localDate, datePrecision, date }, now)
-      );
+    // A restored event can have a title of its own.
+    const title = event.title === before?.name ? after.name : event.title;
+    if (title !== event.title || body !== event.body || isRedated) {
+      eventChanges.push(toUpdate(event, { title, body, localDate, datePrecision, date }, now));
     }
   }
 

@@ -2,6 +2,7 @@ import { formatCount, formatDecimal, joinParts } from '@/utils/text';
 
 import type { DateFormatter } from '../time/dateFormatter';
 
+import { groupAmountOverrides } from './dosing';
 import type { Regimen } from './medication';
 
 const COUNTABLE_UNITS: readonly (readonly [singular: string, plural: string])[] = [
@@ -52,16 +53,19 @@ function formatList(items: readonly string[]): string {
   return joinParts([items.slice(0, -1).join(', '), items[items.length - 1]], ' and ');
 }
 
+function formatWeekdays(weekdays: readonly number[], formatter: DateFormatter): string {
+  const orderedWeekdays = formatter.orderedWeekdays.filter(weekday => weekdays.includes(weekday));
+  return formatList(orderedWeekdays.map(formatter.formatWeekday));
+}
+
 function describeDays(regimen: Regimen, formatter: DateFormatter): string {
   switch (regimen.scheduleType) {
     case 'prn':
       return 'as needed';
     case 'daily':
       return 'every day';
-    case 'weekly': {
-      const weekdays = formatter.orderedWeekdays.filter(day => regimen.weekdays.includes(day));
-      return `every ${formatList(weekdays.map(formatter.formatWeekday))}`;
-    }
+    case 'weekly':
+      return `every ${formatWeekdays(regimen.weekdays, formatter)}`;
     case 'interval':
       return regimen.intervalDays === 1
         ? 'every day'
@@ -79,11 +83,11 @@ export function describeSchedule(regimen: Regimen, formatter: DateFormatter): st
 }
 
 function describeOverrides(regimen: Regimen, formatter: DateFormatter): string[] {
-  return regimen.amountOverrides.map(({ weekday, time, amount }) =>
+  return groupAmountOverrides(regimen.amountOverrides).map(({ weekdays, time, amount }) =>
     joinParts(
       [
         formatAmount(amount, regimen.doseUnit),
-        weekday !== null && `on ${formatter.formatWeekday(weekday)}`,
+        weekdays.length > 0 && `on ${formatWeekdays(weekdays, formatter)}`,
         time !== null && `at ${formatter.formatTime(time)}`,
       ],
       ' '

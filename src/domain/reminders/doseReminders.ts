@@ -2,7 +2,7 @@ import { getDoseKey, indexScheduledLogs, type DoseLog } from '../doses/doseLog';
 import { groupDosesByTime } from '../doses/dueDoses';
 import { listAllScheduledDoses } from '../doses/schedule';
 import type { Medication, Regimen } from '../medications/medication';
-import { isMedicationActive } from '../medications/regimens';
+import { hasEndedBefore, isMedicationActive } from '../medications/regimens';
 import {
   addLocalDays,
   combineDateAndTime,
@@ -40,7 +40,7 @@ interface DoseReminder {
 
 function listRemainingRegimens(medication: Medication, today: LocalDate): Regimen[] {
   return medication.regimens.filter(
-    ({ scheduleType, endDate }) => scheduleType !== 'prn' && (endDate === null || endDate >= today)
+    regimen => regimen.scheduleType !== 'prn' && !hasEndedBefore(regimen, today)
   );
 }
 

@@ -39,6 +39,11 @@ export function getDoseSlot({ recordIds, date, time }: Reminder): DoseSlot {
   return { medicationIds: recordIds, date, time };
 }
 
+/** iOS fires on the whole second. A later `fireAt` would be scheduled again after its delivery. */
+export function toFireAt(date: Date): Instant {
+  return new Date(date.getTime() - date.getUTCMilliseconds()).toISOString();
+}
+
 export function sortByFireAt<Item extends { fireAt: Instant }>(items: readonly Item[]): Item[] {
   return [...items].sort((left, right) => compareStrings(left.fireAt, right.fireAt));
 }

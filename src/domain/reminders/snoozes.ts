@@ -8,7 +8,7 @@ import type { ScheduledDose } from '../doses/schedule';
 import { listUnansweredDoses, type DoseRecords } from '../doses/unansweredDoses';
 import type { Instant } from '../time/localDate';
 
-import { MAX_DELIVERY_DELAY_HOURS, type Reminder } from './reminder';
+import { MAX_DELIVERY_DELAY_HOURS, toFireAt, type Reminder } from './reminder';
 
 export const SNOOZE_MINUTES = 10;
 
@@ -22,7 +22,7 @@ export function addSnoozes(
   doses: readonly ScheduledDose[],
   now: Date
 ): Snooze[] {
-  const fireAt = addMinutes(now, SNOOZE_MINUTES).toISOString();
+  const fireAt = toFireAt(addMinutes(now, SNOOZE_MINUTES));
   const expiryCutoffAt = subHours(now, MAX_DELIVERY_DELAY_HOURS).toISOString();
   const doseKeys = doses.map(getDoseKey);
   return [

@@ -9,9 +9,3 @@ export const selectEntitlement = (state: RootState) => state.entitlement;
 /** The only selector that decides whether Pro features are available. */
 export const selectIsPro = (state: RootState) =>
   isProActive(selectEntitlement(state), selectNow(state));
-
-export const selectIsAutomaticImportOn = (state: RootState) =>
-  state.settings.autoImport && selectIsPro(state);
-
-export const selectHasAutomaticImportFailed = (state: RootState) =>
-  state.device.hasAutomaticImportFailed && selectIsAutomaticImportOn(state);

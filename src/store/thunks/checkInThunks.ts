@@ -8,6 +8,8 @@ import {
 import type { ProductCheckInValues } from '@/domain/checkIns/checkInForms';
 import { planProductCheckInSave } from '@/domain/checkIns/productCheckIn';
 import { planProductCreation } from '@/domain/medications/productCreation';
+import { createDateFormatter } from '@/domain/time/dateFormatter';
+import { toLocalDate } from '@/domain/time/localDate';
 import { normalizeText } from '@/utils/text';
 
 import { selectCheckInById, selectProductOptions } from '../selectors/checkInSelectors';
@@ -19,10 +21,19 @@ import { saveUndoableChanges } from './saveUndoableChanges';
 
 /** Saves the one daily check-in of `fields.date`. Answers that `fields` omits keep their value. */
 export function saveDailyCheckIn(fields: Omit<CheckInFields, 'type'>): SaveThunk {
-  return saveUndoableChanges('Check-in saved', (state, context) => {
-    const existingCheckIn = findDailyCheckIn(state.checkIns, fields.date);
-    return planCheckInSave(state, existingCheckIn, { ...fields, type: 'daily' }, context);
-  });
+  return (dispatch, _getState, { clock, systemSettings }) => {
+    const { formatShortDay } = createDateFormatter(systemSettings.getLocalePreferences());
+    const isToday = fields.date === toLocalDate(clock.getNow());
+    const message = isToday
+      ? 'Check-in saved'
+      : `Check-in saved for ${formatShortDay(fields.date)}`;
+    return dispatch(
+      saveUndoableChanges(message, (state, context) => {
+        const existingCheckIn = findDailyCheckIn(state.checkIns, fields.date);
+        return planCheckInSave(state, existingCheckIn, { ...fields, type: 'daily' }, context);
+      })
+    );
+  };
 }
 
 export function deleteCheckIn(checkIn: CheckIn): SaveThunk {

@@ -15,7 +15,7 @@ import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { raceWithTimeout } from '@/services/clock/raceWithTimeout';
 
 import { slicesReplaced } from '../actions';
-import { selectIsAutomaticImportOn } from '../selectors/entitlementSelectors';
+import { selectIsAutomaticImportOn } from '../selectors/healthImportSelectors';
 import { automaticImportSettled } from '../slices/deviceSlice';
 import { transactionToggled } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';

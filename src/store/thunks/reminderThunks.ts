@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
 import type { ScheduledDose } from '@/domain/doses/schedule';
+import { toFireAt } from '@/domain/reminders/reminder';
 import { addSnoozes, SNOOZE_MINUTES } from '@/domain/reminders/snoozes';
 
 import { selectReminderProblem } from '../selectors/reminderSelectors';
@@ -42,7 +43,7 @@ export function sendTestReminder(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     await dispatch(requestPermissionOnce());
     await dispatch(commitState());
-    const fireAt = addSeconds(clock.getNow(), TEST_REMINDER_DELAY_SECONDS).toISOString();
+    const fireAt = toFireAt(addSeconds(clock.getNow(), TEST_REMINDER_DELAY_SECONDS));
     dispatch(testReminderRequested(fireAt));
     await dispatch(reconcileReminders());
 

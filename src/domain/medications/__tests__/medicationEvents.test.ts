@@ -1,5 +1,7 @@
-import { buildChangeContext } from '@tests/support/builders';
+import { stopMedication } from '@/store/thunks/medicationThunks';
+import { buildChangeContext, buildEvent, buildMedication } from '@tests/support/builders';
 import { openMedicationEditor } from '@tests/support/medicationEditor';
+import { openStore } from '@tests/support/openStore';
 
 import type { MedicationValues } from '../forms/medicationForm';
 import { planProductCreation } from '../productCreation';
@@ -42,6 +44,22 @@ describe('medication events', () => {
     await editor.editMedication({ name: 'Lustral' });
 
     expect(editor.getRecords().events).toMatchObject([{ title: 'Lustral' }]);
+  });
+
+  it('keep a restored title that is not the name', async () => {
+    const medication = buildMedication();
+    const event = buildEvent({
+      kind: 'medication_change',
+      refId: medication.id,
+      title: 'Dose raised to 75',
+    });
+    const { store, getRecords } = await openStore({
+      records: { medications: [medication], events: [event] },
+    });
+
+    await store.dispatch(stopMedication(medication, { endDate: '2027-01-20', stopReason: '' }));
+
+    expect(getRecords().events).toContainEqual(event);
   });
 
   it('keep their id when a planned change moves', async () => {

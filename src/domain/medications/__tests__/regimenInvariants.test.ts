@@ -1,8 +1,10 @@
+import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
 import { ZodError } from 'zod';
 
 import { createMedicationFileSchema } from '@/domain/backup/medicationFileSchema';
 import { getDoseKey } from '@/domain/doses/doseLog';
+import { listDosesOnDate } from '@/domain/doses/schedule';
 import { addLocalDays } from '@/domain/time/localDate';
 import { britishFormatter } from '@tests/support/builders';
 import { openMedicationEditor, type MedicationEditor } from '@tests/support/medicationEditor';
@@ -14,7 +16,17 @@ const dateArbitrary = fc
   .integer({ min: -9, max: 9 })
   .map(offset => addLocalDays('2027-01-08', offset));
 const editArbitrary = fc.record({
-  kind: fc.constantFrom('change', 'fix', 'plan', 'correct', 'remove', 'stop', 'resume', 'take'),
+  kind: fc.constantFrom(
+    'change',
+    'fix',
+    'plan',
+    'correct',
+    'remove',
+    'stop',
+    'resume',
+    'take',
+    'reopen'
+  ),
   date: dateArbitrary,
   time: fc.constantFrom(...TIMES),
   fields: fc.record(
@@ -37,6 +49,7 @@ type Edit = typeof editArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 
 function applyEdit(editor: MedicationEditor, { kind, date, time, fields, dates }: Edit) {
   const values = { ...fields, ...dates };
+  const { now, today } = editor.store.getState().session;
   switch (kind) {
     case 'change':
       return editor.editMedication({ ...values, effectiveDate: date, isCorrection: false });
@@ -53,7 +66,9 @@ function applyEdit(editor: MedicationEditor, { kind, date, time, fields, dates }
     case 'resume':
       return editor.resumeMedication(values);
     case 'take':
-      return editor.takeDose('2027-01-08', time);
+      return editor.takeDose(today, time);
+    case 'reopen':
+      return editor.reopenApp(addHours(new Date(now), 13).toISOString());
   }
 }
 
@@ -103,6 +118,19 @@ describe('any sequence of edits', () => {
       expect(editor.listEventTexts().sort()).toEqual(
         changes.map(({ date, description }) => `${date} ${description}`).sort()
       );
+    }));
+
+  it('keeps missed logs only on days with a scheduled dose', () =>
+    assertAfterEveryEdit(editor => {
+      const invalidLogs = editor
+        .getRecords()
+        .doseLogs.filter(
+          log =>
+            log.status === 'missed' &&
+            listDosesOnDate(editor.getMedication(), log.date).length === 0
+        );
+
+      expect(invalidLogs).toEqual([]);
     }));
 
   it('keeps at most one log for each scheduled dose', () =>

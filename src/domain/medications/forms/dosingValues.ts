@@ -1,24 +1,16 @@
-import { groupBy } from '@/utils/collections';
-
 import { requireDoseAmount } from '../../doses/parseDoseAmount';
 import { formatEditableDecimal } from '../../numbers/parseDecimal';
 import { addLocalDays, type LocalDate } from '../../time/localDate';
-import { getPeriodDayIndex, getPeriodDays, listDoseTimes, type Dosing } from '../dosing';
+import {
+  getPeriodDayIndex,
+  getPeriodDays,
+  groupAmountOverrides,
+  listDoseTimes,
+  type Dosing,
+} from '../dosing';
 import type { AmountOverride, Regimen } from '../medication';
 
 import type { DosingValues, OverrideValues } from './dosingForm';
-
-/** Weekdays that share an amount and a time become one row. */
-function toOverrideValues(overrides: readonly AmountOverride[]): OverrideValues[] {
-  const groups = groupBy(overrides, ({ amount, time, weekday }) =>
-    JSON.stringify([amount, time, weekday === null])
-  );
-  return [...groups.values()].map(group => ({
-    amount: formatEditableDecimal(group[0].amount),
-    time: group[0].time,
-    weekdays: group.flatMap(({ weekday }) => weekday ?? []),
-  }));
-}
 
 function toAmountOverrides({ amount, time, weekdays }: OverrideValues): AmountOverride[] {
   return (weekdays.length > 0 ? weekdays : [null]).map(weekday => ({
@@ -43,7 +35,10 @@ export function toDosingValues(regimen: Regimen, openedDate: LocalDate): DosingV
     pauseDays: String(regimen.pauseDays ?? 7),
     cycleDay: '',
     openedDate,
-    amountOverrides: toOverrideValues(regimen.amountOverrides),
+    amountOverrides: groupAmountOverrides(regimen.amountOverrides).map(group => ({
+      ...group,
+      amount: formatEditableDecimal(group.amount),
+    })),
     startDate: regimen.startDate,
     endDate: regimen.endDate,
   };
