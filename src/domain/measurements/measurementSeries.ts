@@ -4,7 +4,7 @@ import { normalizeText } from '@/utils/text';
 import type { Measurement } from './measurement';
 
 /** The readings that share one name and one unit, so that no figure mixes units. */
-export interface MeasurementSeries {
+interface MeasurementSeries {
   key: string;
   latest: Measurement;
   /** Newest first. */

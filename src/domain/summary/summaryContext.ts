@@ -71,7 +71,9 @@ export function createSummaryContext(
     { ...range, fromDate: MINIMUM_DATE },
     formatter
   );
-  const changes = lifetimeChanges.filter(({ date }) => date >= range.fromDate);
+  const changes = lifetimeChanges.filter(
+    ({ date, hasExactDate }) => hasExactDate && date >= range.fromDate
+  );
   const checkIns = checkInsAdapter.listInRange(sources.checkIns, range);
   const dailyCheckIns = checkIns.filter(({ type }) => type === 'daily');
   const symptoms = listSymptomHistories(dailyCheckIns).filter(

@@ -16,7 +16,9 @@ import {
   type TimelineEventFields,
 } from './timelineEvent';
 
-export type EditableEventFields = Omit<TimelineEventFields, 'kind' | 'date' | 'refId'>;
+/** A caller that opens the new event afterwards supplies its `id`. */
+export type EditableEventFields = Omit<TimelineEventFields, 'kind' | 'date' | 'refId'> &
+  Partial<Pick<TimelineEvent, 'id'>>;
 
 /** Inserts a note, or updates `existingEvent`, which keeps its time unless its date changes. */
 export function planEventSave(

@@ -1,5 +1,6 @@
 import { compareStrings } from '@/utils/collections';
 
+import { toCourseDate } from '../medications/courseDates';
 import type { Medication } from '../medications/medication';
 import { listRegimenChanges, type RegimenChange } from '../medications/regimenChanges';
 import type { DateFormatter } from '../time/dateFormatter';
@@ -7,6 +8,8 @@ import { addLocalDays, type DateRange, type LocalDate } from '../time/localDate'
 
 export interface NamedChange extends RegimenChange {
   medicationName: string;
+  /** False when `date` stands for a whole year, so that no day is before or after it. */
+  hasExactDate: boolean;
 }
 
 /** Lists the starts, changes and stops in `range`, oldest first, for both Trends and the summary. */
@@ -19,7 +22,11 @@ export function listNamedChanges(
     .flatMap(medication =>
       listRegimenChanges(medication, formatter)
         .filter(({ date }) => date >= fromDate && date <= toDate)
-        .map(change => ({ ...change, medicationName: medication.name }))
+        .map(change => ({
+          ...change,
+          medicationName: medication.name,
+          hasExactDate: toCourseDate(medication, change.date).datePrecision === 'day',
+        }))
     )
     .sort((left, right) => compareStrings(left.date, right.date));
 }

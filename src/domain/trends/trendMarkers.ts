@@ -32,7 +32,9 @@ export function listTrendMarkers(
   range: DateRange,
   formatter: DateFormatter
 ): TrendMarker[] {
-  const changes = listNamedChanges(medications, range, formatter);
+  const changes = listNamedChanges(medications, range, formatter).filter(
+    change => change.hasExactDate
+  );
   return [...groupBy(changes, ({ date }) => date)].map(([date, dayChanges], index) => ({
     date,
     effectiveDate: dayChanges.map(getEffectiveDate).sort()[0] ?? date,

@@ -36,6 +36,12 @@ describe('medication sections', () => {
     );
   });
 
+  it('lists no dated change for a start that is known only by its year', () => {
+    const medications = [buildMedication({ hasYearOnlyDates: true })];
+
+    expect(listRows(summarizeRecords({ medications }), 'changes')).toEqual([]);
+  });
+
   it('explains a missed dose', () => {
     const records = {
       medications: [buildMedication()],

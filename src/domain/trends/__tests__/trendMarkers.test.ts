@@ -21,6 +21,12 @@ describe('listTrendMarkers', () => {
     ]);
   });
 
+  it('has no marker for a start that is known only by its year', () => {
+    const medication = buildMedication({ hasYearOnlyDates: true });
+
+    expect(listTrendMarkers([medication], JANUARY, britishFormatter)).toEqual([]);
+  });
+
   it('makes a stop effective on the day after the last dose', () => {
     const medication = buildMedication({
       regimen: { startDate: '2026-06-01', endDate: '2027-01-05' },

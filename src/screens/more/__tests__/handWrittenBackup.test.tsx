@@ -36,6 +36,6 @@ describe('a restored backup with only the required fields', () => {
     await pressButton(/^Trends/);
     await pressRadio('Imported signals');
 
-    expect(screen.getByRole('slider', { name: /^Steps averaged 7,000/ })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /^Steps averaged 7,000/ })).toBeOnTheScreen();
   });
 });
