@@ -2,7 +2,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { groupBy } from '@/utils/collections';
 
-import type { Instant, LocalDate, LocalTime } from '../time/localDate';
+import { toLocalDate, type Instant, type LocalDate, type LocalTime } from '../time/localDate';
 
 import { getDoseKey, type DoseLog } from './doseLog';
 import { getMissedDoseCutoff } from './missedDoses';
@@ -14,7 +14,10 @@ export interface DoseGroup {
   doses: ScheduledDose[];
 }
 
-/** Keeps the doses of `today`, and earlier ones that are unlogged and not yet missed at `now`. */
+/**
+ * Keeps the doses of `today`, and earlier ones under 12 hours old that are unlogged or were logged
+ * today. A row that disappeared on Taken would be replaced by today's identical row.
+ */
 export function filterDueDoses(
   doses: readonly ScheduledDose[],
   logsByKey: ReadonlyMap<string, DoseLog>,
@@ -22,9 +25,11 @@ export function filterDueDoses(
   now: Instant
 ): ScheduledDose[] {
   const cutoffAt = getMissedDoseCutoff(new Date(now));
-  return doses.filter(
-    dose => dose.date === today || (dose.scheduledAt > cutoffAt && !logsByKey.has(getDoseKey(dose)))
-  );
+  return doses.filter(dose => {
+    const log = logsByKey.get(getDoseKey(dose));
+    const wasLoggedBeforeToday = log !== undefined && toLocalDate(new Date(log.updatedAt)) < today;
+    return dose.date === today || (dose.scheduledAt > cutoffAt && !wasLoggedBeforeToday);
+  });
 }
 
 /** Groups `doses` by date and wall-clock time, keeping their order. */

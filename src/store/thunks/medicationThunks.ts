@@ -15,6 +15,7 @@ import type { MedicationContext } from '@/domain/medications/medicationUpdate';
 import { toUpdate, type RecordChanges } from '@/domain/records/recordChanges';
 import type { RecordCollections } from '@/domain/records/records';
 import { createDateFormatter } from '@/domain/time/dateFormatter';
+import { toLocalDate } from '@/domain/time/localDate';
 
 import type { SaveThunk } from './saveThunks';
 import { saveUndoableChanges } from './saveUndoableChanges';
@@ -37,9 +38,15 @@ function saveRegimenChanges(
 
 /** Adds a medication, or edits `target`. */
 export function saveMedication(values: MedicationValues, target?: EditTarget): SaveThunk {
-  return saveRegimenChanges('Medication saved', (records, context) =>
-    planMedicationSave(records, target, values, context)
-  );
+  return (dispatch, _getState, { clock }) => {
+    const hasEnded = values.endDate !== null && values.endDate < toLocalDate(clock.getNow());
+    const message = !target && hasEnded ? 'Saved under Stopped' : 'Medication saved';
+    return dispatch(
+      saveRegimenChanges(message, (records, context) =>
+        planMedicationSave(records, target, values, context)
+      )
+    );
+  };
 }
 
 export function saveRegimen(values: DosingValues, target: RegimenTarget): SaveThunk {
