@@ -1,4 +1,4 @@
-import { env } from 'node:process';
+import { argv, env } from 'node:process';
 
 import { defineConfig } from '@playwright/test';
 
@@ -7,6 +7,11 @@ import type { PreviewOptions } from './tests/support/preview';
 
 const { PREVIEW_PORT }: NodeJS.Dict<string> = env;
 const port = Number(PREVIEW_PORT ?? 8082);
+
+/** The benchmark needs a production bundle, and Playwright has one server for all projects. */
+const bundleFlags = argv.some(argument => argument.endsWith('screen-timing'))
+  ? '--no-dev --minify'
+  : '';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -34,9 +39,10 @@ export default defineConfig<PreviewOptions>({
       testDir: 'tests/screenshots',
       use: { viewport: NARROW_VIEWPORT, fontScale: 2 },
     },
+    { name: 'screen-timing', testDir: 'benchmarks' },
   ],
   webServer: {
-    command: `npm run dev -- --port ${port} --localhost`,
+    command: `npm run dev -- --port ${port} --localhost ${bundleFlags}`,
     url: `http://localhost:${port}/status`,
     env: { CI: 'true', EXPO_UNSTABLE_HEADLESS: '1' },
     timeout: 300_000,
