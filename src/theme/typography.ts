@@ -11,6 +11,9 @@ export const FONT_FAMILIES = {
 /** Android's largest text size. iOS goes on to 3.6, where one word is wider than a small phone. */
 export const MAX_FONT_SCALE = 2;
 
+/** For text that cannot wrap or scroll away: the calendar grid, toasts and pinned controls. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
+
 export const TEXT_STYLES = {
   largeTitle: {
     fontFamily: FONT_FAMILIES.title,

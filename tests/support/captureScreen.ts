@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { applyFontScale, listLayoutFaults } from './pageLayout';
+import { applyPhoneTextLayout, listLayoutFaults } from './pageLayout';
 import type { Preview } from './preview';
 
 const MAX_EXTRA_HEIGHT = 1800;
@@ -21,10 +21,10 @@ export async function captureScreen(preview: Preview, name: string): Promise<voi
   const viewport = page.viewportSize();
   if (!viewport) throw new Error('captureScreen requires a page with a fixed viewport');
 
-  await applyFontScale(preview);
+  await applyPhoneTextLayout(preview);
   const extraHeight = Math.min(await page.evaluate(measureHiddenHeight), MAX_EXTRA_HEIGHT);
   await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
-  await applyFontScale(preview);
+  await applyPhoneTextLayout(preview);
   await page.screenshot({ path: `build/${test.info().project.name}/${name}.png` });
   expect.soft(await listLayoutFaults(preview), `layout faults in ${name}`).toEqual([]);
   await page.setViewportSize(viewport);

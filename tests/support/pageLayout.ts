@@ -7,7 +7,7 @@ interface ReactFiber {
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
-function scaleText(fontScale: number): void {
+function restyleText(fontScale: number): void {
   /** react-native-web drops both props, so they are read from the element's React ancestors. */
   function getMaximumScale(element: Element): number {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
@@ -21,6 +21,8 @@ function scaleText(fontScale: number): void {
   }
 
   for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span')) {
+    // Yoga lets text shrink below its longest word, and CSS does not by default.
+    element.style.minWidth = getComputedStyle(element).minWidth.replace('auto', '0');
     const { fontSize, lineHeight } = getComputedStyle(element);
     if (element.dataset.scaledSize === fontSize) continue;
     const scale = Math.min(fontScale, getMaximumScale(element));
@@ -49,11 +51,13 @@ function listOverflowingElements(elements: Element[]): string[] {
 }
 
 function listBrokenWords(elements: Element[]): string[] {
+  // A file name can be wider than any line, so its extension may break.
+  const wordPattern = /(?<![.\p{L}\p{N}])[\p{L}\p{N}]+/gu;
   const range = document.createRange();
   return elements
     .flatMap(element => [...element.childNodes].filter(node => node instanceof Text))
     .flatMap(node =>
-      [...node.data.matchAll(/[\p{L}\p{N}]+/gu)].filter(match => {
+      [...node.data.matchAll(wordPattern)].filter(match => {
         range.setStart(node, match.index);
         range.setEnd(node, match.index + match[0].length);
         return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
@@ -62,9 +66,9 @@ function listBrokenWords(elements: Element[]): string[] {
     .map(([word]) => `breaks across lines: ${word}`);
 }
 
-/** Browsers have no system text size, so the text is scaled as a phone would scale it. */
-export async function applyFontScale({ page, fontScale }: Preview): Promise<void> {
-  await page.evaluate(scaleText, fontScale);
+/** Browsers have no system text size, so the text is scaled and wrapped as on a phone. */
+export async function applyPhoneTextLayout({ page, fontScale }: Preview): Promise<void> {
+  await page.evaluate(restyleText, fontScale);
 }
 
 /** Describes each element of the focused screen that is too wide, and each word split in two. */

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button } from '@/components/common';
+import { AppText, Button, TouchBlocker } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { selectHasFailedWrite, selectToast } from '@/store/selectors/sessionSelectors';
 import { commitState, saveChanges } from '@/store/thunks/saveThunks';
-import { COLORS, GUTTER, RADII, SPACING } from '@/theme';
+import { COLORS, COMPACT_MAX_FONT_SCALE, GUTTER, RADII, SPACING } from '@/theme';
 
 export const FAILED_WRITE_MESSAGE =
   'Your latest changes are not saved yet. Check that your phone has free space.';
@@ -25,7 +25,12 @@ export const ScreenNotices: React.FC = () => {
   if (hasFailedWrite) {
     return (
       <View style={[styles.notice, styles.failure, { marginBottom }]}>
-        <AppText variant="caption" tone="error" role="alert">
+        <AppText
+          variant="caption"
+          tone="error"
+          role="alert"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {FAILED_WRITE_MESSAGE}
         </AppText>
         <Button variant="text" label="Retry" onPress={() => void dispatch(commitState())} />
@@ -35,7 +40,9 @@ export const ScreenNotices: React.FC = () => {
   if (!toast) return null;
   return (
     <View style={[styles.notice, styles.toast, { marginBottom }]}>
-      <AppText variant="label">{toast.message}</AppText>
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {toast.message}
+      </AppText>
       {undoChanges && (
         <Button
           variant="text"
@@ -44,6 +51,8 @@ export const ScreenNotices: React.FC = () => {
           onPress={() => void dispatch(saveChanges(undoChanges, { message: 'Undone' }))}
         />
       )}
+      {/* The toast can appear under her finger between the two taps of a double tap. */}
+      <TouchBlocker blocksOnMount trigger={toast} />
     </View>
   );
 };
@@ -61,7 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.md,
     borderWidth: 1,
-    borderColor: COLORS.controlBorder,
+    borderColor: COLORS.cardBorder,
     backgroundColor: COLORS.surface,
   },
   toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },

@@ -6,7 +6,7 @@ import type { CalendarDay } from '@/domain/calendar/calendarMonth';
 import { describeCalendarDay } from '@/domain/calendar/calendarText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { COLORS, RADII } from '@/theme';
+import { COLORS, COMPACT_MAX_FONT_SCALE, RADII } from '@/theme';
 import { joinParts } from '@/utils/text';
 
 import { DAY_MARKS, FlowDisc } from './DayMarks';
@@ -15,9 +15,6 @@ interface DayCellProps {
   day: CalendarDay;
   isToday: boolean;
 }
-
-/** Seven columns cannot wrap, so the grid's text grows less than other text. */
-export const GRID_MAX_FONT_SCALE = 1.4;
 
 export const DayCell: React.FC<DayCellProps> = ({ day, isToday }) => {
   const navigation = useAppNavigation();
@@ -34,7 +31,7 @@ export const DayCell: React.FC<DayCellProps> = ({ day, isToday }) => {
         <AppText
           variant={isToday || flow ? 'strongLabel' : 'label'}
           tone={flow === null || flow === 'spotting' ? 'primary' : 'onAccent'}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {Number(date.slice(8))}
         </AppText>

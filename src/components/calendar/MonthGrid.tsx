@@ -5,9 +5,9 @@ import { AppText, Card } from '@/components/common';
 import { groupIntoWeeks, type CalendarDay } from '@/domain/calendar/calendarMonth';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
-import { DayCell, GRID_MAX_FONT_SCALE } from './DayCell';
+import { DayCell } from './DayCell';
 
 interface MonthGridProps {
   days: readonly CalendarDay[];
@@ -25,7 +25,7 @@ export const MonthGrid: React.FC<MonthGridProps> = ({ days, today }) => {
             variant="small"
             tone="secondary"
             align="center"
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.column}
           >
             {formatShortWeekday(weekday).slice(0, 2)}

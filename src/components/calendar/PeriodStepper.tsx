@@ -2,9 +2,7 @@ import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, IconButton, Touchable } from '@/components/common';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
-
-import { GRID_MAX_FONT_SCALE } from './DayCell';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 interface PeriodStepperProps {
   unit: 'month' | 'year';
@@ -35,7 +33,7 @@ export const PeriodStepper: React.FC<PeriodStepperProps> = ({
       onPress={onTitlePress}
       style={[styles.row, styles.title]}
     >
-      <AppText variant="heading" align="center" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+      <AppText variant="heading" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {title}
       </AppText>
       <Icon name="chevron-down" size={16} />

@@ -10,6 +10,9 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
+/** Keeps a word such as "measurements" whole inside a card at 320 px. */
+const HEADING_MAX_FONT_SCALE = 1.8;
+
 export const AppText: React.FC<AppTextProps> = ({
   variant = 'body',
   tone = variant === 'caption' ? 'secondary' : 'primary',
@@ -18,7 +21,7 @@ export const AppText: React.FC<AppTextProps> = ({
   ...textProps
 }) => (
   <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    maxFontSizeMultiplier={variant === 'heading' ? HEADING_MAX_FONT_SCALE : MAX_FONT_SCALE}
     style={[
       TEXT_STYLES[variant],
       { color: TEXT_COLORS[tone], textAlign: align, flexShrink: 1 },

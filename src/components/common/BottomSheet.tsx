@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { COLORS, GUTTER, SPACING } from '@/theme';
+import { COLORS, COMPACT_MAX_FONT_SCALE, GUTTER, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
 import { Coverable, CoverContext } from './Coverable';
@@ -54,7 +54,11 @@ export const BottomSheet: React.FC<BottomSheetProps> = ({
             onAccessibilityEscape={onClose}
           >
             <View style={styles.header}>
-              <AppText variant="heading" role="heading">
+              <AppText
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />

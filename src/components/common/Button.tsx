@@ -2,6 +2,7 @@ import type React from 'react';
 import { createContext, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING, TEXT_COLORS, type TextTone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -40,6 +41,8 @@ export const Button: React.FC<ButtonProps> = ({
   isDisabled = false,
 }) => {
   const isInRow = useContext(IsInRowContext);
+  // A large label wraps, which would leave the icon alone at the button's edge.
+  const hasRoomForIcon = !useIsLargeText() || isInRow;
   const tone = TONES[variant];
   return (
     <Touchable
@@ -52,7 +55,7 @@ export const Button: React.FC<ButtonProps> = ({
       {isBusy ? (
         <ActivityIndicator color={TEXT_COLORS[tone]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />
+        icon && hasRoomForIcon && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />
       )}
       <AppText variant={variant === 'primary' ? 'strong' : 'button'} tone={tone} align="center">
         {label}

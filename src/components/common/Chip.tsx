@@ -1,7 +1,15 @@
 import type React from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { COLORS, GUTTER, MIN_TOUCH_SIZE, RADII, SPACING, TEXT_COLORS } from '@/theme';
+import {
+  COLORS,
+  GUTTER,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  TEXT_COLORS,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,6 +22,7 @@ interface ChipProps {
   role?: 'checkbox' | 'radio' | 'button';
   icon?: IconName;
   isSelected?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,6 +33,7 @@ export const Chip: React.FC<ChipProps> = ({
   role = 'checkbox',
   icon,
   isSelected = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   onPress,
   style,
 }) => {
@@ -38,7 +48,12 @@ export const Chip: React.FC<ChipProps> = ({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {visibleIcon && <Icon name={visibleIcon} size={16} color={TEXT_COLORS[tone]} />}
-      <AppText variant={isSelected ? 'strongLabel' : 'label'} tone={tone} align="center">
+      <AppText
+        variant={isSelected ? 'strongLabel' : 'label'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </Touchable>

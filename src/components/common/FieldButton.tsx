@@ -1,6 +1,7 @@
 import type React from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { COLORS, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -30,6 +31,9 @@ export const FieldButton: React.FC<FieldButtonProps> = ({
   onClear,
   ...frameProps
 }) => {
+  // At 320 px a large "Perimenopause" only fits beside the icon in the smaller size.
+  const textVariant = useIsLargeText() ? 'caption' : 'body';
+
   const handlePress = () => {
     Keyboard.dismiss();
     onPress();
@@ -43,7 +47,7 @@ export const FieldButton: React.FC<FieldButtonProps> = ({
           onPress={handlePress}
           style={[styles.row, styles.box, frameProps.error !== undefined && styles.invalid]}
         >
-          <AppText tone={valueText === null ? 'secondary' : 'primary'}>
+          <AppText variant={textVariant} tone={valueText === null ? 'secondary' : 'primary'}>
             {valueText ?? placeholder}
           </AppText>
           <Icon name={icon} size={18} />
@@ -58,6 +62,6 @@ export const FieldButton: React.FC<FieldButtonProps> = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  box: { ...INPUT_BOX_STYLE, flex: 1, justifyContent: 'space-between' },
+  box: { ...INPUT_BOX_STYLE, flex: 1, gap: 0, justifyContent: 'space-between' },
   invalid: { borderColor: COLORS.error },
 });

@@ -2,7 +2,9 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { toastDismissed } from '@/store/slices/sessionSlice';
 import { SPACING } from '@/theme';
 
 import { Button } from './Button';
@@ -40,6 +42,7 @@ export const FormScreen = <Values extends FieldValues, Output>({
   children,
   ...headerProps
 }: FormScreenProps<Values, Output>) => {
+  const dispatch = useAppDispatch();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
@@ -59,6 +62,9 @@ export const FormScreen = <Values extends FieldValues, Output>({
       setSubmitError(SUBMIT_ERROR_MESSAGE);
     }
   });
+
+  // An earlier toast would cover the fields and put its Undo next to Save.
+  useEffect(() => void dispatch(toastDismissed()), [dispatch]);
 
   useEffect(() => {
     const content = contentRef.current;

@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     marginTop: SPACING.xs,
   },
 });

@@ -15,6 +15,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null;
+  maxFontSizeMultiplier?: number;
   onChange: (value: Value) => void;
 }
 
@@ -22,6 +23,7 @@ export const SegmentedControl = <Value,>({
   label,
   options,
   value,
+  maxFontSizeMultiplier,
   onChange,
 }: SegmentedControlProps<Value>) => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -32,6 +34,7 @@ export const SegmentedControl = <Value,>({
         label={option.label}
         accessibilityLabel={option.accessibilityLabel}
         isSelected={option.value === value}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         onPress={() => onChange(option.value)}
         style={styles.segment}
       />
@@ -41,5 +44,5 @@ export const SegmentedControl = <Value,>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADII.md },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADII.md },
 });

@@ -44,7 +44,7 @@ export const SwitchRow: React.FC<SwitchRowProps> = ({ label, hint, value, onChan
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  column: { gap: SPACING.sm },
+  column: { gap: SPACING.xs, paddingBottom: SPACING.md },
   text: { flex: 1 },
   indicator: { alignItems: 'flex-start', pointerEvents: 'none' },
 });

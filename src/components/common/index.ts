@@ -30,3 +30,4 @@ export { SwitchRow } from './SwitchRow';
 export { TextCard } from './TextCard';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { TouchBlocker } from './TouchBlocker';

@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { Banner, FieldError, SelectField } from '@/components/common';
+import { Banner, Card, FieldError, SelectField } from '@/components/common';
 import { isMedicationActive } from '@/domain/medications/regimens';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -20,7 +20,13 @@ export const ProductField: React.FC<ProductFieldProps> = fieldProps => {
     .filter(medication => isMedicationActive(medication, today))
     .map(({ id, name }) => ({ value: id, label: name }));
 
-  if (options.length > 0) return <SelectField {...fieldProps} label="Product" options={options} />;
+  if (options.length > 0) {
+    return (
+      <Card>
+        <SelectField {...fieldProps} label="Product" options={options} />
+      </Card>
+    );
+  }
   return (
     <>
       <Banner

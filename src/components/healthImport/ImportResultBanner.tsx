@@ -21,7 +21,7 @@ export const ImportResultBanner: React.FC<ImportResultBannerProps> = ({ result }
       <Banner
         variant="error"
         title="No access granted; you can change this in Settings"
-        action={{ label: 'Open Settings', onPress: () => void systemSettings.openAppSettings() }}
+        action={{ label: 'Open settings', onPress: () => void systemSettings.openAppSettings() }}
       />
     );
   }

@@ -41,5 +41,11 @@ export const SignalPicker: React.FC<SignalPickerProps> = ({ labelPrefix, value, 
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -26,7 +26,7 @@ export const ImportSummaryCard: React.FC<ImportSummaryCardProps> = ({ format, su
           title={`${formatCount(summary.dayCount, 'day')} from ${FORMAT_NAMES[format]}`}
           subtitle={joinParts(
             [formatDate(fromDate), toDate !== fromDate && formatDate(toDate)],
-            ' to '
+            ' – '
           )}
         />
         {summary.categories.map(({ label, dayCount }) => (

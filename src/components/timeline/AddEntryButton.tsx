@@ -5,6 +5,11 @@ import { BottomSheet, IconButton, ListRow } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { COLORS } from '@/theme';
 
+interface AddEntryButtonProps {
+  /** Called as the life stage form opens, so that she returns to a view that shows the stage. */
+  onLifeStageAdd: () => void;
+}
+
 const ENTRY_OPTIONS = [
   {
     routeName: 'NoteEdit',
@@ -26,7 +31,7 @@ const ENTRY_OPTIONS = [
   },
 ] as const;
 
-export const AddEntryButton: React.FC = () => {
+export const AddEntryButton: React.FC<AddEntryButtonProps> = ({ onLifeStageAdd }) => {
   const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -47,6 +52,7 @@ export const AddEntryButton: React.FC = () => {
               iconColor={COLORS.rose}
               onPress={() => {
                 setIsSheetOpen(false);
+                if (routeName === 'LifeStageEdit') onLifeStageAdd();
                 navigation.navigate(routeName);
               }}
             />

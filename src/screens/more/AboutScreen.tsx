@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { AppText, Card, CardRows, DetailRow, Screen } from '@/components/common';
+import { AppText, Card, DetailRow, Screen, TextCard } from '@/components/common';
 import { useServices } from '@/hooks/useServices';
 
 const AboutScreen: React.FC = () => {
@@ -12,14 +12,12 @@ const AboutScreen: React.FC = () => {
           A private health timeline and medication tracker, made to hold a lifetime of your own
           observations and to help you talk about them with a clinician.
         </AppText>
+        <DetailRow label="Version" value={appLifecycle.getVersion()} />
       </Card>
-      <Card>
-        <CardRows>
-          <DetailRow label="Version" value={appLifecycle.getVersion()} />
-          <DetailRow label="Raleway and DM Sans" value="SIL Open Font License" />
-          <DetailRow label="Ionicons" value="MIT License" />
-        </CardRows>
-      </Card>
+      <TextCard title="Type and icons">
+        Raleway and DM Sans are used under the SIL Open Font License, and Ionicons under the MIT
+        License.
+      </TextCard>
     </Screen>
   );
 };

@@ -44,7 +44,9 @@ const ExperimentSetupScreen: React.FC<AppScreenProps<'ExperimentSetup'>> = ({ ro
           {field => <ProductField {...field} />}
         </FormField>
       )}
-      <PeriodFields control={form.control} />
+      <Card>
+        <PeriodFields control={form.control} />
+      </Card>
     </FormScreen>
   );
 };

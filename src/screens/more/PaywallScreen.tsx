@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { Banner, Button, Card, LinkRow, Screen } from '@/components/common';
+import { Banner, Button, Card, CardRows, LinkRow, Screen } from '@/components/common';
 import { BillingOutcomeBanner } from '@/components/pro/BillingOutcomeBanner';
 import { FreeFeaturesCard } from '@/components/pro/FreeFeaturesCard';
 import { OfferSection } from '@/components/pro/OfferSection';
@@ -45,8 +45,10 @@ const PaywallScreen: React.FC<AppScreenProps<'Paywall'>> = ({ navigation }) => {
       />
       <FreeFeaturesCard />
       <Card>
-        <LinkRow label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <LinkRow label="Terms of use" onPress={() => navigation.navigate('Terms')} />
+        <CardRows>
+          <LinkRow label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <LinkRow label="Terms of use" onPress={() => navigation.navigate('Terms')} />
+        </CardRows>
       </Card>
     </Screen>
   );

@@ -34,7 +34,7 @@ const EventDetail: React.FC<EventDetailProps> = ({ event }) => {
       />
       <BringUpButton eventId={event.id} />
       <MedicationUsageCard date={event} />
-      <Button variant="destructive" icon="trash-outline" label="Delete" onPress={deleteEntry} />
+      <Button variant="destructive" label="Delete" onPress={deleteEntry} />
     </Screen>
   );
 };

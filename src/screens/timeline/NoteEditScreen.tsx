@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type React from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Card, FormField, FormScreen, FormTextField } from '@/components/common';
@@ -7,30 +8,49 @@ import { ApproximateDateField } from '@/components/timeline/ApproximateDateField
 import { FlagSwitch } from '@/components/timeline/FlagSwitch';
 import { NoteLifeStageField } from '@/components/timeline/NoteLifeStageField';
 import { TagsField } from '@/components/timeline/TagsField';
+import type { EditableEventFields } from '@/domain/timeline/eventChanges';
 import { createNoteFormSchema, getNoteFormValues } from '@/domain/timeline/noteForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useEditedEvent } from '@/hooks/useEditedEvent';
+import { useServices } from '@/hooks/useServices';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectTags } from '@/store/selectors/timelineSelectors';
 import { saveEvent } from '@/store/thunks/timelineThunks';
 
-const NoteEditScreen: React.FC<AppScreenProps<'NoteEdit'>> = ({ route }) => {
+const NoteEditScreen: React.FC<AppScreenProps<'NoteEdit'>> = ({ navigation, route }) => {
   const dispatch = useAppDispatch();
   const knownTags = useAppSelector(selectTags);
   const { event, today, maximumDate } = useEditedEvent(route.params?.eventId);
+  const { createId } = useServices();
+  const [backdatedEventId, setBackdatedEventId] = useState<string>();
+  const initialDate = route.params?.date ?? today;
   const form = useForm({
     resolver: zodResolver(createNoteFormSchema(maximumDate, knownTags)),
-    defaultValues: getNoteFormValues(event, route.params?.date ?? today),
+    defaultValues: getNoteFormValues(event, initialDate),
   });
   const { control } = form;
   // An imported event finds its samples by date.
   const isDateEditable = event?.kind !== 'imported';
 
+  const handleSubmit = (fields: EditableEventFields) => {
+    if (event || fields.localDate === initialDate) return dispatch(saveEvent(fields, event));
+    const newFields = { ...fields, id: createId() };
+    setBackdatedEventId(newFields.id);
+    return dispatch(saveEvent(newFields));
+  };
+
+  // A new note on another day would be out of sight on the previous screen, so it is opened.
+  const handleSaved = () =>
+    backdatedEventId
+      ? navigation.replace('EventDetail', { eventId: backdatedEventId })
+      : navigation.goBack();
+
   return (
     <FormScreen
       title={event ? 'Edit entry' : 'New note'}
       form={form}
-      onSubmit={fields => dispatch(saveEvent(fields, event))}
+      onSubmit={handleSubmit}
+      onSaved={handleSaved}
     >
       <Card>
         <FormTextField control={control} name="title" label="Title" />

@@ -10,7 +10,7 @@ import { FilteredTimelineList } from '@/components/timeline/FilteredTimelineList
 import { LifeView } from '@/components/timeline/LifeView';
 import { EMPTY_FILTER } from '@/domain/timeline/timelineFilter';
 import type { TimelineCursor } from '@/domain/timeline/timelinePage';
-import { GUTTER, SPACING } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, GUTTER, SPACING } from '@/theme';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
@@ -40,6 +40,11 @@ const TimelineScreen: React.FC = () => {
     setView({ name: 'list', anchor });
   };
 
+  const handleLifeStageAdd = () => {
+    setFilter({ ...filter, query: '' });
+    setView({ name: 'life' });
+  };
+
   const renderView = () => {
     if (view.name === 'calendar') return <CalendarView />;
     if (view.name === 'life') return <LifeView onSelect={handleAnchorSelect} />;
@@ -60,7 +65,7 @@ const TimelineScreen: React.FC = () => {
             label={isSearchOpen ? 'Close search' : 'Search'}
             onPress={handleSearchToggle}
           />
-          <AddEntryButton />
+          <AddEntryButton onLifeStageAdd={handleLifeStageAdd} />
         </>
       }
     >
@@ -77,6 +82,7 @@ const TimelineScreen: React.FC = () => {
             label="Timeline view"
             options={VIEW_OPTIONS}
             value={view.name}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             onChange={name => setView({ name })}
           />
         )}

@@ -39,7 +39,7 @@ describe('FileImportScreen', () => {
     await chooseImportFile(await openImportScreen(), 'apple-export.xml');
 
     expect(screen.getByText('4 days from Apple Health')).toBeOnTheScreen();
-    expect(screen.getByText('9 Nov 2026 to 5 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('9 Nov 2026 – 5 Jan 2027')).toBeOnTheScreen();
     expect(screen.getByText('1 entry with an unrecognised value')).toBeOnTheScreen();
   });
 

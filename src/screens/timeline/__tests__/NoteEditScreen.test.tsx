@@ -54,12 +54,22 @@ describe('NoteEditScreen', () => {
     ]);
   });
 
+  it('opens a new note that is dated on another day', async () => {
+    const app = await openNewNote();
+
+    await app.pickDate(/^Date,/, '1994-05-12');
+    await pressButton('Save');
+
+    expect(screen.getByText('Thursday 12 May 1994')).toBeOnTheScreen();
+  });
+
   it('lists a note dated by year with only its year', async () => {
     await openNewNote();
 
     await pressRadio('Year only');
     await enterText('Year', '1994');
     await pressButton('Save');
+    await pressButton('Back');
 
     expect(screen.getByLabelText('First child, 1994')).toBeOnTheScreen();
   });
@@ -72,6 +82,7 @@ describe('NoteEditScreen', () => {
     await pressRadio('May');
     await enterText('Year', '1900');
     await pressButton('Save');
+    await pressButton('Back');
 
     expect(screen.getByLabelText('First child, May 1900')).toBeOnTheScreen();
   });

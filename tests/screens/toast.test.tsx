@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@tests/support/interactions';
+
+import { openScreen } from './openScreen';
+
+describe('the toast', () => {
+  it('does not follow her into a form', async () => {
+    await openScreen('Today');
+    await pressButton(/^Taken/);
+    expect(screen.getByText('1 dose taken')).toBeOnTheScreen();
+
+    await pressButton('Full check-in');
+
+    expect(screen.queryByText('1 dose taken')).toBeNull();
+  });
+});
