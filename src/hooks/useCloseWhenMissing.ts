@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 /**
  * Closes the screen once `isMissing` is true and the screen has focus. A screen that deletes its
@@ -7,8 +7,10 @@ import { useEffect } from 'react';
  */
 export function useCloseWhenMissing(isMissing: boolean): void {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isMissing && isFocused) navigation.goBack();
-  }, [isMissing, isFocused, navigation]);
+  // `useIsFocused` would re-render the whole screen each time another one opens over it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isMissing) navigation.goBack();
+    }, [isMissing, navigation])
+  );
 }

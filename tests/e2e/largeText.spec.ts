@@ -44,3 +44,20 @@ test.describe('at the largest text size on a 320 px screen', () => {
     await expect(preview.getText('1 dose taken')).toBeVisible();
   });
 });
+
+test.describe('listLayoutFaults', () => {
+  for (const { width, expectedFault } of [
+    { width: 400, expectedFault: 'overflows the viewport: Perennial' },
+    { width: 40, expectedFault: 'breaks across lines: Perennial' },
+  ]) {
+    test(`reports a heading that is ${width} px wide`, async ({ preview }) => {
+      await preview.openApp();
+
+      await preview.page.addStyleTag({
+        content: `h1 { width: ${width}px; max-width: none !important }`,
+      });
+
+      expect(await listLayoutFaults(preview)).toContain(expectedFault);
+    });
+  }
+});

@@ -24,6 +24,16 @@ describe('when the records are replaced from elsewhere', () => {
     }
   );
 
+  it('every stacked screen of the record closes', async () => {
+    const app = await openScreen('MedicationDetail', { medicationId: 'medication-1' });
+    await pressButton(/^Dose history/);
+    await pressButton('Add a dose');
+
+    await deleteAllRecords(app);
+
+    expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
+  });
+
   it('a note that she keeps editing is saved as a new one', async () => {
     const app = await openScreen('NoteEdit', { eventId: 'note-1' });
     await enterText('Text', 'Fourth night running');
