@@ -78,7 +78,7 @@ export const SCREEN_TABLE: { [Name in RouteName]: ScreenDefinition<Name> } = {
     title: 'Stop medication',
     recordParams: medicationParams,
     form: {
-      fillForm: () => enterText('Reason', 'Course finished'),
+      fillForm: () => enterText('Reason (optional)', 'Course finished'),
       saveLabel: 'Stop medication',
       savedMessage: 'Stop recorded',
     },

@@ -6,6 +6,7 @@ import { hasRecords } from '@/domain/backup/backup';
 import type { RestoreMode, RestorePlan } from '@/domain/backup/restorePlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { joinParts } from '@/utils/text';
 
 import { ExportStatus } from './ExportStatus';
 import { RestoreOptionCard } from './RestoreOptionCard';
@@ -79,7 +80,13 @@ export const RestoreOptions: React.FC<RestoreOptionsProps> = ({
         <RestoreOptionCard
           key={mode}
           title={OPTIONS[mode].title}
-          description={OPTIONS[mode].description}
+          description={joinParts(
+            [
+              mode === 'replace' && !hasLocalRecords && 'Choose this on a new phone.',
+              OPTIONS[mode].description,
+            ],
+            ' '
+          )}
           outcome={plan[mode]}
         >
           {mode === 'replace' && <ExportStatus state={exportState} />}

@@ -41,7 +41,7 @@ export const MeasurementRow: React.FC<MeasurementRowProps> = ({ measurement }) =
       </View>
       <View style={styles.actions}>
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           label={`Edit ${description}`}
           onPress={() => navigation.navigate('MeasurementEdit', { sampleId })}
         />

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type React from 'react';
 
 import { Button, Card, CardRows, DetailRow, RowContent } from '@/components/common';
@@ -7,19 +8,33 @@ import { isMedicationActive } from '@/domain/medications/regimens';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { selectMedications } from '@/store/selectors/recordSelectors';
-import { selectToday } from '@/store/selectors/sessionSelectors';
+import { selectNow, selectToday } from '@/store/selectors/sessionSelectors';
 import { selectLastTakenAt } from '@/store/selectors/todaySelectors';
 import { dismissTimeZoneNotice } from '@/store/thunks/timeZoneThunks';
+import { formatCount, joinParts } from '@/utils/text';
 
 interface LastTakenRowProps {
   medication: Medication;
 }
 
+const MAX_ELAPSED_HOURS = 72;
+
+/** Adds the elapsed hours, which are hard to work out across time zones. */
 const LastTakenRow: React.FC<LastTakenRowProps> = ({ medication }) => {
   const formatter = useDateFormatter();
   const today = useAppSelector(selectToday);
   const takenAt = useAppSelector(state => selectLastTakenAt(state, medication.id));
-  return <DetailRow label={medication.name} value={describeLastTaken(takenAt, today, formatter)} />;
+  const now = useAppSelector(selectNow);
+  const elapsedHours = takenAt ? differenceInHours(now, takenAt) : 0;
+  const isRecent = elapsedHours > 0 && elapsedHours <= MAX_ELAPSED_HOURS;
+  const lastTakenText = joinParts(
+    [
+      describeLastTaken(takenAt, today, formatter),
+      isRecent && `${formatCount(elapsedHours, 'hour')} ago`,
+    ],
+    ', '
+  );
+  return <DetailRow label={medication.name} value={lastTakenText} />;
 };
 
 export const TimeZoneNotice: React.FC = () => {

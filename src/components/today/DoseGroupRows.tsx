@@ -1,7 +1,7 @@
 import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button } from '@/components/common';
+import { AppText, Button, CardRows } from '@/components/common';
 import type { DoseGroup } from '@/domain/doses/dueDoses';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -13,7 +13,7 @@ import { joinParts } from '@/utils/text';
 
 import { DoseRow } from './DoseRow';
 
-/** The doses of one time. Taken doses state their own times, so they need no heading. */
+/** The doses of one time. Today's taken doses state their own times, so they need no heading. */
 export const DoseGroupRows: React.FC<DoseGroup> = ({ date, time, doses }) => {
   const { formatTime } = useDateFormatter();
   const recordDose = useRecordDose();
@@ -29,7 +29,7 @@ export const DoseGroupRows: React.FC<DoseGroup> = ({ date, time, doses }) => {
 
   return (
     <View style={styles.group}>
-      {!isEveryDoseTaken && (
+      {(!isEveryDoseTaken || date !== today) && (
         <View style={styles.header}>
           <AppText variant="strongLabel" tone="secondary" role="heading">
             {title}
@@ -45,9 +45,11 @@ export const DoseGroupRows: React.FC<DoseGroup> = ({ date, time, doses }) => {
           )}
         </View>
       )}
-      {doses.map(dose => (
-        <DoseRow key={dose.medicationId} dose={dose} />
-      ))}
+      <CardRows>
+        {doses.map(dose => (
+          <DoseRow key={dose.medicationId} dose={dose} />
+        ))}
+      </CardRows>
     </View>
   );
 };

@@ -45,8 +45,7 @@ const StopForm: React.FC<MedicationProps> = ({ medication }) => {
         <FormTextField
           control={form.control}
           name="stopReason"
-          label="Reason"
-          placeholder="Optional"
+          label="Reason (optional)"
           multiline
         />
       </Card>

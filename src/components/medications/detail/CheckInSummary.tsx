@@ -35,8 +35,8 @@ export const CheckInSummary: React.FC<MedicationProps> = ({ medication }) => {
       <MetricRow>
         <MetricCard
           label="Latest benefit"
-          value={String(latestRated?.benefit ?? '–')}
-          unit={latestRated ? '/ 10' : 'not rated'}
+          value={String(latestRated?.benefit ?? 'Not rated')}
+          unit={latestRated && '/ 10'}
         />
         <MetricCard label="Side effects" value={formatInteger(sideEffects.length)} unit="logged" />
       </MetricRow>

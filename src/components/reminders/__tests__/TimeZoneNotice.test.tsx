@@ -103,7 +103,7 @@ describe('the first launch in a new time zone', () => {
     await restartInSydney();
 
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
-    expect(screen.getByText('Last taken yesterday at 19:00')).toBeOnTheScreen();
+    expect(screen.getByText('Last taken yesterday at 19:00, 12 hours ago')).toBeOnTheScreen();
   });
 
   it('is the last to show a notice that she dismisses', async () => {

@@ -36,7 +36,7 @@ describe('MedicationDetailScreen', () => {
 
     await pressButton('Stop');
     await app.pickDate(/^Last day/, '2027-01-06');
-    await enterText('Reason', 'Headaches');
+    await enterText('Reason (optional)', 'Headaches');
     await pressButton('Stop medication');
 
     expect(screen.getByText(/Stopped 6 Jan 2027: Headaches/)).toBeOnTheScreen();
