@@ -30,6 +30,7 @@ export function describeEpisodeCycle({ exclusion, cycle }: BleedingEpisode): str
   if (exclusion === 'postpartum') return 'After a pregnancy · left out of the figures';
   if (!cycle) return null;
   const duration = formatCount(cycle.dayCount, 'day');
+  if (cycle.exclusion === 'longGap') return `Gap of ${duration} · left out of the figures`;
   return cycle.exclusion
     ? `Gap of ${duration} with a pregnancy · left out of the figures`
     : `Cycle of ${duration}`;

@@ -9,10 +9,13 @@ import {
   type Pregnancy,
 } from './pregnancies';
 
+/** A longer interval is a break in her records or in her periods. */
+const MAX_CYCLE_DAYS = 365;
+
 /** The interval from the first day of one episode to the first day of the next. */
 export interface Cycle {
   dayCount: number;
-  exclusion: Exclusion | null;
+  exclusion: Exclusion | 'longGap' | null;
 }
 
 export interface CycleFigures {
@@ -27,11 +30,13 @@ export function createCycle(
   nextStartDate: LocalDate,
   pregnancies: readonly Pregnancy[]
 ): Cycle {
+  const dayCount = countDaysBetween(startDate, nextStartDate);
+  const pregnancyExclusion = hasPregnancyBetween(pregnancies, startDate, nextStartDate)
+    ? 'pregnancy'
+    : getExclusionOnDate(pregnancies, startDate);
   return {
-    dayCount: countDaysBetween(startDate, nextStartDate),
-    exclusion: hasPregnancyBetween(pregnancies, startDate, nextStartDate)
-      ? 'pregnancy'
-      : getExclusionOnDate(pregnancies, startDate),
+    dayCount,
+    exclusion: pregnancyExclusion ?? (dayCount > MAX_CYCLE_DAYS ? 'longGap' : null),
   };
 }
 

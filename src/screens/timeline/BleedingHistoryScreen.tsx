@@ -29,7 +29,7 @@ const RANGE_OPTIONS = [
 ];
 
 const COUNTING_RULES =
-  'Up to two days without flow stay in one episode. Spotting starts no cycle. A pregnancy in your life stages, and the six weeks after it, are left out of the figures.';
+  'Up to two days without flow stay in one episode. Spotting starts no cycle. A pregnancy in your life stages, the six weeks after it and any gap of over a year are left out of the figures.';
 
 function hasEpisodes({ episodes, spottingEpisodes }: BleedingHistory): boolean {
   return episodes.length > 0 || spottingEpisodes.length > 0;

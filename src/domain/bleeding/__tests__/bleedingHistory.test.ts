@@ -69,6 +69,15 @@ describe('buildBleedingHistory', () => {
       medianDays: 28.5,
     });
   });
+
+  it('leaves a gap of over a year out of the figures', () => {
+    const flowDays = buildFlowDays('2019-03-01', '2027-01-01', '2027-01-29');
+
+    expect(buildBleedingHistory(flowDays, []).cycleFigures).toMatchObject({
+      cycleCount: 1,
+      longestDays: 28,
+    });
+  });
 });
 
 describe('buildBleedingHistory properties', () => {
