@@ -4,8 +4,18 @@ import {
   type Measurement,
 } from '../../measurements/measurement';
 import { groupIntoSeries } from '../../measurements/measurementSeries';
-import type { SectionContent } from '../summary';
+import { samplesAdapter } from '../../records/records';
+import { listSignalSeries } from '../../trends/sampleSeries';
+import { summarizeTrend } from '../../trends/trendSummary';
+import type { SectionContent, SummaryRow } from '../summary';
 import type { SummaryContext } from '../summaryContext';
+
+function buildSignalRows({ sources, range }: SummaryContext): SummaryRow[] {
+  return listSignalSeries(samplesAdapter.listInRange(sources.samples, range)).map(series => {
+    const { meanText, coverageText } = summarizeTrend(series, range);
+    return { label: `${series.label}, imported`, values: [`${meanText} on average`, coverageText] };
+  });
+}
 
 /** Lists the two latest readings of each measurement up to the end of the range, however old. */
 export function buildMeasurementSection(context: SummaryContext): SectionContent {
@@ -20,5 +30,9 @@ export function buildMeasurementSection(context: SummaryContext): SectionContent
       label: latest.name,
       values: [describeReading(latest), previous ? `Previously ${describeReading(previous)}` : ''],
     }));
-  return { title: 'Latest measurements', layout: 'table', rows };
+  return {
+    title: 'Latest measurements',
+    layout: 'table',
+    rows: [...rows, ...buildSignalRows(context)],
+  };
 }
