@@ -1,5 +1,6 @@
 import { mapItems, runTaskSync, type SlicedTask } from '@/utils/slicedTask';
 
+import { getAppointmentDate } from '../appointments/appointment';
 import type { Appointment } from '../appointments/appointment';
 import type { CollectionName, RecordArrays, RecordTypes } from '../records/records';
 import { isManualSample } from '../samples/healthSample';
@@ -23,10 +24,15 @@ export type MergeResult = { [Name in CollectionName]: MergedCollection<RecordTyp
  */
 function relinkEvent(
   event: TimelineEvent,
-  { checkIns, samples }: Pick<MergeResult, 'checkIns' | 'samples'>
+  { appointments, checkIns, samples }: Pick<MergeResult, 'appointments' | 'checkIns' | 'samples'>
 ): TimelineEvent {
   if (event.refId === null) return event;
   if (event.kind === 'imported') return { ...event, refId: null };
+  if (event.kind === 'appointment') {
+    const appointment = appointments.findRecord(event.refId);
+    if (!appointment || appointment.at === event.date) return event;
+    return { ...event, date: appointment.at, localDate: getAppointmentDate(appointment) };
+  }
 
   const checkIn = event.kind === 'checkin' ? checkIns.findRecord(event.refId) : undefined;
   const sample = event.kind === 'note' ? samples.findRecord(event.refId) : undefined;
@@ -62,14 +68,19 @@ export function* mergeAllCollections(
     knownMedications,
     yield* createUnknownMedications(knownMedications, [doseLogs.records, checkIns.records])
   );
+  const subjects = {
+    checkIns,
+    samples,
+    appointments: yield* mergeCollection(local.appointments, incoming.appointments),
+  };
   const events = yield* mergeCollection(
-    yield* mapItems(local.events, event => relinkEvent(event, { checkIns, samples })),
-    yield* mapItems(incoming.events, event => relinkEvent(event, { checkIns, samples })),
+    yield* mapItems(local.events, event => relinkEvent(event, subjects)),
+    yield* mapItems(incoming.events, event => relinkEvent(event, subjects)),
     EVENT_JOIN_RULE
   );
   const appointments = yield* mergeCollection(
-    local.appointments.map(appointment => relinkAppointment(appointment, events)),
-    incoming.appointments.map(appointment => relinkAppointment(appointment, events))
+    [],
+    subjects.appointments.records.map(appointment => relinkAppointment(appointment, events))
   );
   return { checkIns, medications, doseLogs, events, appointments, samples, experiments };
 }

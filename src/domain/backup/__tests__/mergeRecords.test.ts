@@ -31,6 +31,28 @@ describe('mergeRecords by id', () => {
 
     expect(medications).toMatchObject([{ name: expectedName }]);
   });
+
+  it('dates the event of an appointment by the version that is kept', () => {
+    const appointment = buildAppointment({ at: '2027-01-14T10:20:00.000Z' });
+    const event = buildEvent({
+      kind: 'appointment',
+      refId: appointment.id,
+      date: appointment.at,
+      localDate: '2027-01-14',
+    });
+    const movedAppointment = {
+      ...appointment,
+      at: '2027-02-02T09:00:00.000Z',
+      updatedAt: LATER,
+    };
+
+    const { events } = mergeParts(
+      { appointments: [appointment], events: [event] },
+      { appointments: [movedAppointment] }
+    );
+
+    expect(events).toMatchObject([{ localDate: '2027-02-02' }]);
+  });
 });
 
 describe('mergeRecords by natural key', () => {
