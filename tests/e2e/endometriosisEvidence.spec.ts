@@ -69,8 +69,8 @@ test('the summary for a specialist counts painkillers and a late check-in', asyn
       'Could not stand up. Missed work.',
       '7.5 of 10',
       '2 of 2 days, 1 severe',
-      'Most in a day: 500 mg in 1 dose',
-      'Most in a day: 2 tablets in 1 dose',
+      'Used on 2 of 4 days Most in a day: 500 mg in 1 dose',
+      'Used on 1 of 4 days Most in a day: 2 tablets in 1 dose',
     ]);
   });
 });

@@ -56,11 +56,11 @@ test('six medications and 40 years of history move to a new phone', async ({
     await oldPhone.pressButton(/^Note,/);
     await oldPhone.enterText('Title', 'Appendix removed');
     await saveEntryWithYear(oldPhone, '1987');
+    await oldPhone.pressButton('Back');
     await oldPhone.pressButton('Add an entry');
     await oldPhone.pressButton(/^Life stage,/);
     await oldPhone.pressRadio('Menopause');
     await saveEntryWithYear(oldPhone, '2016');
-    await oldPhone.pressRadio('Life');
     await expectButtons(oldPhone, LIFE_VIEW_ROWS);
   });
 

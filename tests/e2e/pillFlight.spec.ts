@@ -46,6 +46,7 @@ test('the 21/7 pill keeps one dose a day from London to Sydney', async ({
 
   await test.step('take pill 20, which fell due in the air', async () => {
     await recordDose(sydney, 'Taken: Rigevidon yesterday at 21:00');
+    await expectTexts(sydney, ['1 tablet · taken 07:00 · day 20 of 21']);
   });
 
   await test.step('take pill 21 at 21:00 local time', async () => {
