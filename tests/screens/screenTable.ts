@@ -23,7 +23,7 @@ const appointmentParams = { appointmentId: 'appointment-1' };
 const medicationParams = { medicationId: 'medication-1' };
 
 /** A route that is missing here is a type error. The ids are those in `openScreen.ts`. */
-export const SCREEN_TABLE: { [Name in RouteName]: ScreenDefinition<Name> } = {
+const SCREEN_TABLE: { [Name in RouteName]: ScreenDefinition<Name> } = {
   Today: { title: 'Today' },
   Timeline: { title: 'Timeline' },
   Medications: { title: 'Medications' },

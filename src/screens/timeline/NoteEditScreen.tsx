@@ -34,9 +34,9 @@ const NoteEditScreen: React.FC<AppScreenProps<'NoteEdit'>> = ({ navigation, rout
 
   const handleSubmit = (fields: EditableEventFields) => {
     if (event || fields.localDate === initialDate) return dispatch(saveEvent(fields, event));
-    const newFields = { ...fields, id: createId() };
-    setBackdatedEventId(newFields.id);
-    return dispatch(saveEvent(newFields));
+    const id = createId();
+    setBackdatedEventId(id);
+    return dispatch(saveEvent({ ...fields, id }));
   };
 
   // A new note on another day would be out of sight on the previous screen, so it is opened.

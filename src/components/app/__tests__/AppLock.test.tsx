@@ -130,4 +130,18 @@ describe('the app lock', () => {
     expect(screen.getByText('How is your mood today?')).toBeOnTheScreen();
     expect(app.services.dialogs.getOpenDialog()?.title).toBe('App lock is off');
   });
+
+  it('ignores a confirmation that is answered while it is locked', async () => {
+    const app = await renderProtectedApp();
+    await pressButton('Full check-in');
+    await enterText('Note', 'Half a thought');
+    await pressButton('Back');
+    await app.reopenApp('2027-01-08T10:00');
+
+    await app.answerDialog('Discard');
+    app.services.security.isOwnerPresent = true;
+    await pressButton('Unlock');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
 });
