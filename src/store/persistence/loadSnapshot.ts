@@ -18,8 +18,8 @@ import {
   writeManifest,
   type Manifest,
 } from './manifest';
-import { assembleState, listPartitions, parsePartitionName } from './partitions';
-import { shareRepeatedStrings } from './sharedStrings';
+import { decodePartition } from './partitionCodec';
+import { assembleState, listPartitions } from './partitions';
 import { StorageError } from './StorageError';
 import { parseChunks } from './storedJson';
 
@@ -82,9 +82,7 @@ async function readPartitions(storage: KeyValueStorage, manifest: Manifest) {
     const batch = partitions.slice(index, index + READ_BATCH_SIZE);
     const chunksByKey = new Map(await storage.multiGet(batch.flatMap(({ keys }) => keys)));
     for (const { name, keys } of batch) {
-      const value = parseChunks(keys, chunksByKey);
-      shareRepeatedStrings(parsePartitionName(name)[0], value);
-      valuesByPartition.set(name, value);
+      valuesByPartition.set(name, decodePartition(name, parseChunks(keys, chunksByKey)));
     }
   }
   return { valuesByPartition, listedKeys: new Set(partitions.flatMap(({ keys }) => keys)) };

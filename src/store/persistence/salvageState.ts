@@ -14,6 +14,7 @@ import { DEVICE_SLICE_NAMES, type PersistedState } from '../persistedState';
 
 import { inspectStorage } from './inspectStorage';
 import { listChunkKeys, parseChunkKey, type PartitionLocation } from './manifest';
+import { decodePartition } from './partitionCodec';
 import { assembleState, parsePartitionName } from './partitions';
 import { assertSupportedVersion } from './StorageError';
 import { readJson } from './storedJson';
@@ -46,7 +47,9 @@ async function readSlices(
   const recordsBySlice = new Map<string, unknown[]>(COLLECTION_NAMES.map(name => [name, []]));
   for (const [partitionName, location] of locations) {
     const [sliceName] = parsePartitionName(partitionName);
-    const value = await readJson(storage, listChunkKeys(partitionName, location)).catch(() => null);
+    const value = await readJson(storage, listChunkKeys(partitionName, location))
+      .then(storedValue => decodePartition(partitionName, storedValue))
+      .catch(() => null);
     if (isJsonObject(value)) objectsBySlice.set(sliceName, value);
     if (Array.isArray(value)) value.forEach(record => recordsBySlice.get(sliceName)?.push(record));
   }

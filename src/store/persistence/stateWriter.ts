@@ -6,11 +6,12 @@ import { splitIntoChunks } from './chunks';
 import { createGenerationWriter } from './generationWriter';
 import type { StorageSnapshot } from './loadSnapshot';
 import { listChunkKeys, type Manifest } from './manifest';
+import { encodePartition } from './partitionCodec';
 import { getPartitionValue, listChangedPartitions } from './partitions';
 
 function serializePartition(state: PersistedState, name: string): string[] {
   const value = getPartitionValue(state, name);
-  return value === undefined ? [] : splitIntoChunks(JSON.stringify(value));
+  return value === undefined ? [] : splitIntoChunks(JSON.stringify(encodePartition(name, value)));
 }
 
 /** Returns the entry to overwrite when the commit replaces exactly one key, which is atomic. */

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import { buildDoseLog, buildSample } from '@tests/support/builders';
+
+import { decodePartition, encodePartition } from '../partitionCodec';
+import { StorageError } from '../StorageError';
+
+const instantArbitrary = fc.constantFrom('2027-01-08T08:00:00.000Z', '2027-01-08T09:30:00.000Z');
+
+const doseLogArbitrary = fc
+  .record({
+    medicationId: fc.constantFrom('gel', 'patch', 'pill'),
+    scheduledAt: fc.option(instantArbitrary),
+    actionAt: instantArbitrary,
+    updatedAt: instantArbitrary,
+  })
+  .map(buildDoseLog);
+
+const sampleArbitrary = fc
+  .record({ start: instantArbitrary, end: instantArbitrary, updatedAt: instantArbitrary })
+  .map(buildSample);
+
+describe('the partition codec', () => {
+  it.each<[string, fc.Arbitrary<unknown>]>([
+    ['doseLogs/2027-01', doseLogArbitrary],
+    ['samples/2027-01', sampleArbitrary],
+  ])('decodes what it encoded for %s', (partitionName, recordArbitrary) => {
+    fc.assert(
+      fc.property(fc.array(recordArbitrary), records => {
+        const json = JSON.stringify(encodePartition(partitionName, records));
+
+        expect(decodePartition(partitionName, JSON.parse(json))).toEqual(records);
+      })
+    );
+  });
+
+  it('reports a row that names no medication as damage', () => {
+    const storedValue = { medicationIds: [], rows: [['log-1', 0]] };
+
+    expect(() => decodePartition('doseLogs/2027-01', storedValue)).toThrow(StorageError);
+  });
+});
