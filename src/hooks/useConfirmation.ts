@@ -4,7 +4,7 @@ import { CoverContext } from '@/components/common/Coverable';
 
 import { useServices } from './useServices';
 
-interface ConfirmationRequest {
+export interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;

@@ -17,7 +17,6 @@ interface TimelineEntries {
   entries: TimelineEntry[];
   /** True while older months are being scanned, so an empty `entries` is not yet final. */
   isSearching: boolean;
-  hasMore: boolean;
   /** Appends the next page; pass it to a list's `onEndReached`. */
   loadMore: () => void;
 }
@@ -60,11 +59,10 @@ export function useTimelineEntries(
     return () => clearTimeout(timer);
   }, [isSearching, filterKey, entryLimit, scanLimit]);
 
-  const hasMore = stopReason !== 'end';
   const loadMore = () => {
     if (stopReason !== 'entryLimit') return;
     setLimits({ filterKey, entryLimit: entries.length + PAGE_SIZE, scanLimit });
   };
 
-  return { entries, isSearching, hasMore, loadMore };
+  return { entries, isSearching, loadMore };
 }

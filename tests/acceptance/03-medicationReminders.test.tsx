@@ -1,6 +1,6 @@
 import { enterText, pressButton } from '@tests/support/interactions';
-import { openMedicationForm } from '@tests/support/medicationScreens';
 import type { RenderedApp } from '@tests/support/renderApp';
+import { openMedicationForm } from '@tests/support/screenOpeners';
 
 async function addTwiceDailyMedication(): Promise<RenderedApp> {
   const app = await openMedicationForm({ now: '2027-01-08T09:00' });

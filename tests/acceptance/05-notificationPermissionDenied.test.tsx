@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/services.fake';
 import { enterText, openTab, pressButton } from '@tests/support/interactions';
-import { openMedicationForm } from '@tests/support/medicationScreens';
 import { readStoredRecords } from '@tests/support/openStore';
 import type { RenderedApp } from '@tests/support/renderApp';
+import { openMedicationForm } from '@tests/support/screenOpeners';
 
 async function addMedicationWithPermissionDenied(): Promise<RenderedApp> {
   const services = createFakeServices('2027-01-08T07:00');

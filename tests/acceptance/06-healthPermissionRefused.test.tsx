@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 async function refuseImport() {
-  const app = await renderMoreScreen('Health import');
+  const app = await openMoreScreen('Health import');
   app.services.health.setMode('denied');
   await pressButton('Import');
   return app;
@@ -12,7 +12,7 @@ async function refuseImport() {
 
 describe('acceptance check 6: health permission refused', () => {
   it('does not request access before Import is pressed', async () => {
-    const { services } = await renderMoreScreen('Health import');
+    const { services } = await openMoreScreen('Health import');
 
     expect(services.health.promptCount).toBe(0);
   });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressCheckbox, pressRadio } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 async function importWeekOfSteps() {
-  const app = await renderMoreScreen('Health import');
+  const app = await openMoreScreen('Health import');
   for (const label of ['Resting heart rate', 'Sleep duration', 'Weight', 'Menstrual flow']) {
     await pressCheckbox(label);
   }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '@dev/services.fake';
 import { openTab, pressButton } from '@tests/support/interactions';
 import { launchApp } from '@tests/support/renderApp';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 async function unlockWithButton(buttonName: string): Promise<void> {
   await pressButton('See Pro');
@@ -13,7 +13,7 @@ async function unlockWithButton(buttonName: string): Promise<void> {
 
 describe('acceptance check 11: purchase', () => {
   it('unlocks Trends without a restart', async () => {
-    await renderMoreScreen('Trends');
+    await openMoreScreen('Trends');
 
     await unlockWithButton('Subscribe');
 
@@ -22,7 +22,7 @@ describe('acceptance check 11: purchase', () => {
   });
 
   it('unlocks Trends with "Restore purchases" after a reinstall', async () => {
-    const { entitlement } = (await renderMoreScreen('Trends')).services;
+    const { entitlement } = (await openMoreScreen('Trends')).services;
     await unlockWithButton('Subscribe');
     screen.unmount();
     entitlement.setMode('reinstalled');

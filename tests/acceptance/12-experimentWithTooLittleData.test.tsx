@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildExperiment } from '@tests/support/builders';
-import { buildSleepCheckIns } from '@tests/support/buildSleepCheckIns';
+import { buildSleepCheckIns } from '@tests/support/historyBuilders';
 import { pressButton } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 describe('acceptance check 12: experiment with too little data', () => {
   it('reads "Not enough data" when the trial ends with 3 baseline entries', async () => {
-    const app = await renderMoreScreen('Experiments', {
+    const app = await openMoreScreen('Experiments', {
       entitlementMode: 'pro',
       now: '2027-01-14T20:00',
       records: {

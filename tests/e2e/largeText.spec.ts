@@ -6,7 +6,7 @@ import { test, type Preview } from '../support/preview';
 test.use({ viewport: { width: 320, height: 568 }, fontScale: 2 });
 
 /** Presses the button after checking that it is wholly in view and that no word is broken. */
-async function pressWholeButton(preview: Preview, name: string | RegExp): Promise<void> {
+async function pressUnclippedButton(preview: Preview, name: string | RegExp): Promise<void> {
   const button = preview.getControl('button', name);
   await button.waitFor();
   await applyPhoneTextLayout(preview);
@@ -21,7 +21,7 @@ test.describe('at the largest text size on a 320 px screen', () => {
   test('"I understand" is reachable and whole', async ({ preview }) => {
     await preview.openApp();
 
-    await pressWholeButton(preview, 'I understand');
+    await pressUnclippedButton(preview, 'I understand');
 
     await expect(preview.getControl('heading', 'Today')).toBeVisible();
   });
@@ -31,7 +31,7 @@ test.describe('at the largest text size on a 320 px screen', () => {
     await preview.pressButton('Full check-in');
     await preview.pressRadio(/^Mood 4/);
 
-    await pressWholeButton(preview, 'Save');
+    await pressUnclippedButton(preview, 'Save');
 
     await expect(preview.getText('Checked in today')).toBeVisible();
   });
@@ -39,7 +39,7 @@ test.describe('at the largest text size on a 320 px screen', () => {
   test('Taken is reachable and whole', async ({ preview }) => {
     await preview.openApp({ scenario: 'hrt' });
 
-    await pressWholeButton(preview, /^Taken: Progesterone/);
+    await pressUnclippedButton(preview, /^Taken: Progesterone/);
 
     await expect(preview.getText('1 dose taken')).toBeVisible();
   });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { test, type Preview } from '../support/preview';
@@ -80,9 +82,7 @@ test('six medications and 40 years of history move to a new phone', async ({
   await test.step('restore it on the new phone', async () => {
     await completeFirstLaunch(newPhone, '2027-01-08T15:00:00Z');
     await newPhone.pressButton('Restore a backup');
-    const chooserPromise = newPhone.page.waitForEvent('filechooser');
-    await newPhone.pressButton('Choose a file');
-    await (await chooserPromise).setFiles(backupPath);
+    await newPhone.chooseFile(readFileSync(backupPath));
     await expectTexts(newPhone, ['21 records in this backup']);
     await newPhone.pressButton('Replace all');
     await newPhone.answerDialog('Replace all');

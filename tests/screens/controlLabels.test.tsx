@@ -5,7 +5,7 @@ import { MANIFEST_KEY } from '@/store/persistence/manifest';
 import { createFakeServices } from '@dev/services.fake';
 import { pressButton, pressRadio, pressSwitch } from '@tests/support/interactions';
 import { launchApp } from '@tests/support/renderApp';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 import { openScreen } from './openScreen';
 import { SCREENS } from './screenTable';
@@ -101,7 +101,7 @@ describe('every control has a role and a label', () => {
   });
 
   it('on the paywall of a free user', async () => {
-    await renderMoreScreen('Trends');
+    await openMoreScreen('Trends');
 
     await pressButton('See Pro');
 

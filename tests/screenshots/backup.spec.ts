@@ -5,17 +5,6 @@ import { test, type Preview } from '../support/preview';
 
 const backupText = readFileSync('tests/fixtures/version-1/backup.json', 'utf8');
 
-async function chooseFile({ page, pressButton }: Preview, text: string): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(/^Choose (a|another) file$/);
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
-}
-
 /** Runs in the page, on the database of dev/preview/indexedDbStorage.ts. */
 function writeManifest(value: string): Promise<unknown> {
   return new Promise(resolve => {
@@ -47,10 +36,10 @@ test('backup, restore and delete-all', async ({ preview }) => {
   await preview.pressButton('Back');
   await preview.pressButton(/^Restore a backup/);
   await captureScreen(preview, 'restore-start');
-  await chooseFile(preview, backupText.replace('"mood":4', '"mood":9'));
+  await preview.chooseFile(backupText.replace('"mood":4', '"mood":9'));
   await preview.getText('Nothing was restored').waitFor();
   await captureScreen(preview, 'restore-error');
-  await chooseFile(preview, backupText.replace('["event-1"]', '["missing"]'));
+  await preview.chooseFile(backupText.replace('["event-1"]', '["missing"]'));
   await preview.getText('Merge with this phone').waitFor();
   await captureScreen(preview, 'restore-preview');
   await preview.pressButton('Merge');

@@ -2,14 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { captureScreen } from '../support/captureScreen';
 import { buildAppleXml, readImportFixture } from '../support/importFiles';
-import { test, type Preview } from '../support/preview';
-
-async function chooseFile(preview: Preview, content: string | Uint8Array): Promise<void> {
-  const chooser = preview.page.waitForEvent('filechooser');
-  await preview.pressButton('Choose a file');
-  const file = { name: 'export', mimeType: 'text/plain', buffer: Buffer.from(content) };
-  await (await chooser).setFiles(file);
-}
+import { test } from '../support/preview';
 
 test.beforeEach(async ({ preview }) => {
   await preview.openApp({ scenario: 'empty' });
@@ -20,18 +13,18 @@ test.beforeEach(async ({ preview }) => {
 test('choosing and reading a file', async ({ preview }) => {
   await captureScreen(preview, 'file-import');
 
-  await chooseFile(preview, '{"periods":[]}');
+  await preview.chooseFile('{"periods":[]}');
   await preview.getText('Perennial does not recognise this file').waitFor();
   await captureScreen(preview, 'file-import-error');
 
   const longXml = buildAppleXml('<Me/>'.repeat(20_000_000));
-  await chooseFile(preview, zipSync({ 'export.xml': strToU8(longXml) }));
+  await preview.chooseFile(zipSync({ 'export.xml': strToU8(longXml) }));
   await preview.getText(/^[1-9]\d?%$/).waitFor();
   await captureScreen(preview, 'file-import-progress');
 });
 
 test('previewing and importing', async ({ preview }) => {
-  await chooseFile(preview, readImportFixture('apple-export.xml'));
+  await preview.chooseFile(readImportFixture('apple-export.xml'));
   await preview.getText('Left out').waitFor();
   await captureScreen(preview, 'file-import-preview');
 
@@ -40,12 +33,12 @@ test('previewing and importing', async ({ preview }) => {
   await captureScreen(preview, 'file-import-finished');
 
   await preview.pressButton('Import another file');
-  await chooseFile(preview, readImportFixture('apple-export.xml'));
+  await preview.chooseFile(readImportFixture('apple-export.xml'));
   await preview.getText('Nothing new to import').waitFor();
   await captureScreen(preview, 'file-import-nothing-new');
 
   await preview.pressButton('Start again');
-  await chooseFile(preview, readImportFixture('daylio.csv'));
+  await preview.chooseFile(readImportFixture('daylio.csv'));
   await preview.getText('Rate your own moods').waitFor();
   await captureScreen(preview, 'file-import-moods');
 });

@@ -1,6 +1,6 @@
 import type { CheckIn, Flow } from '@/domain/checkIns/checkIn';
 import { MANUAL_SOURCE_PREFIX, type HealthSample } from '@/domain/samples/healthSample';
-import { listDates, type LocalDate } from '@/domain/time/localDate';
+import { addLocalDays, listDates, type LocalDate } from '@/domain/time/localDate';
 
 import { buildCheckIn, buildSample } from './builders';
 
@@ -21,4 +21,11 @@ export function buildDailyCheckIns(
 export function buildManualSample(overrides: Partial<HealthSample> = {}): HealthSample {
   const sample = buildSample({ type: 'body_mass', value: 68.4, unit: 'kg', ...overrides });
   return { ...sample, sourceId: `${MANUAL_SOURCE_PREFIX}${sample.id}` };
+}
+
+/** Builds one daily check-in per sleep rating, on consecutive days from `firstDate`. */
+export function buildSleepCheckIns(firstDate: LocalDate, ratings: (number | null)[]): CheckIn[] {
+  return ratings.map((sleep, index) =>
+    buildCheckIn({ date: addLocalDays(firstDate, index), sleep })
+  );
 }

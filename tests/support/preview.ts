@@ -47,6 +47,17 @@ export function createPreview(page: Page, fontScale = 1) {
       getControl('textbox', label).or(getControl('searchbox', label)).fill(text),
     answerDialog: (label: string) =>
       page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click(),
+    /** Presses the screen's file button and picks a file that holds `content`. */
+    async chooseFile(content: string | Uint8Array) {
+      const chooserPromise = page.waitForEvent('filechooser');
+      await pressButton(/^Choose (a|another) file$/);
+      const chooser = await chooserPromise;
+      await chooser.setFiles({
+        name: 'export',
+        mimeType: 'text/plain',
+        buffer: Buffer.from(content),
+      });
+    },
     /** `value` is `YYYY-MM-DD` or `HH:mm`. */
     async pickValue(buttonName: Name, value: string) {
       await pressButton(buttonName);

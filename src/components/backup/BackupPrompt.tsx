@@ -3,10 +3,9 @@ import type React from 'react';
 import { Banner, Button } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLastExportText } from '@/hooks/useLastExportText';
 import { selectHasRecords, selectIsExportPromptDue } from '@/store/selectors/backupSelectors';
 import { dismissExportPrompt } from '@/store/thunks/exportThunks';
-
-import { useLastExportText } from './useLastExportText';
 
 export const BackupPrompt: React.FC = () => {
   const dispatch = useAppDispatch();

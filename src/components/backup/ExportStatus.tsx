@@ -1,9 +1,9 @@
 import type React from 'react';
 
 import { Banner } from '@/components/common';
+import type { ExportState } from '@/hooks/useExport';
 
 import { ProgressCard } from './ProgressCard';
-import type { ExportState } from './useExport';
 
 interface ExportStatusProps {
   state: ExportState;

@@ -5,12 +5,12 @@ import { Banner, Button } from '@/components/common';
 import { hasRecords } from '@/domain/backup/backup';
 import type { RestoreMode, RestorePlan } from '@/domain/backup/restorePlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useExport, type Exporter } from '@/hooks/useExport';
 import { useServices } from '@/hooks/useServices';
 import { joinParts } from '@/utils/text';
 
 import { ExportStatus } from './ExportStatus';
 import { RestoreOptionCard } from './RestoreOptionCard';
-import { useExport, type Exporter } from './useExport';
 
 export interface RestoreActions {
   /** Exports the records that Replace would remove. */

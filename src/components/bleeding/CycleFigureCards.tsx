@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { AppText, Card, MetricCard, MetricRow } from '@/components/common';
+import { MetricCard, MetricRow, TextCard } from '@/components/common';
 import type { CycleFigures } from '@/domain/bleeding/cycles';
 import { formatCount, formatDecimal } from '@/utils/text';
 
@@ -11,11 +11,9 @@ interface CycleFigureCardsProps {
 export const CycleFigureCards: React.FC<CycleFigureCardsProps> = ({ figures }) => {
   if (!figures) {
     return (
-      <Card title="No cycle lengths yet">
-        <AppText variant="caption">
-          A cycle runs from the first day of one episode to the first day of the next.
-        </AppText>
-      </Card>
+      <TextCard title="No cycle lengths yet">
+        A cycle runs from the first day of one episode to the first day of the next.
+      </TextCard>
     );
   }
   return (

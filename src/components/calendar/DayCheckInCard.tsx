@@ -1,8 +1,7 @@
 import type React from 'react';
-import { View } from 'react-native';
 
-import { AppText, Button, Card, LinkRow } from '@/components/common';
-import { describeCheckIn } from '@/domain/checkIns/checkInText';
+import { CheckInAnswersCard } from '@/components/checkIns/CheckInAnswersCard';
+import { AppText, Button, Card } from '@/components/common';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -20,18 +19,7 @@ export const DayCheckInCard: React.FC<DayCheckInCardProps> = ({ date }) => {
   const handleOpen = () => navigation.navigate('DailyCheckIn', { date });
 
   if (checkIn) {
-    return (
-      <Card title="Daily check-in">
-        <View>
-          {describeCheckIn(checkIn).map((line, index) => (
-            <AppText key={index} variant="caption">
-              {line}
-            </AppText>
-          ))}
-        </View>
-        <LinkRow label="Edit check-in" onPress={handleOpen} />
-      </Card>
-    );
+    return <CheckInAnswersCard title="Daily check-in" checkIn={checkIn} onEdit={handleOpen} />;
   }
   return (
     <Card title="Daily check-in">

@@ -42,7 +42,7 @@ export const Button: React.FC<ButtonProps> = ({
 }) => {
   const isInRow = useContext(IsInRowContext);
   // A large label wraps, which would leave the icon alone at the button's edge.
-  const hasRoomForIcon = !useIsLargeText() || isInRow;
+  const isIconVisible = !useIsLargeText() || isInRow;
   const tone = TONES[variant];
   return (
     <Touchable
@@ -55,7 +55,7 @@ export const Button: React.FC<ButtonProps> = ({
       {isBusy ? (
         <ActivityIndicator color={TEXT_COLORS[tone]} />
       ) : (
-        icon && hasRoomForIcon && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />
+        icon && isIconVisible && <Icon name={icon} size={18} color={TEXT_COLORS[tone]} />
       )}
       <AppText variant={variant === 'primary' ? 'strong' : 'button'} tone={tone} align="center">
         {label}

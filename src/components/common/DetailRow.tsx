@@ -1,9 +1,7 @@
 import type React from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { SPACING } from '@/theme';
 
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 
 interface DetailRowProps {
   label: string;
@@ -12,18 +10,8 @@ interface DetailRowProps {
 
 /** A label with its value on the right, or below it when both do not fit. */
 export const DetailRow: React.FC<DetailRowProps> = ({ label, value }) => (
-  <View accessible style={styles.row}>
+  <SplitRow accessible>
     <AppText>{label}</AppText>
     <AppText variant="caption">{value}</AppText>
-  </View>
+  </SplitRow>
 );
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-});

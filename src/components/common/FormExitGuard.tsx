@@ -44,9 +44,9 @@ export const FormExitGuard = <Values extends FieldValues, Output>({
   }, [dispatch, hasUnsavedEdits]);
 
   // `usePreventRemove` reads the last rendered flag, so navigation waits for this render.
-  const leaveForm = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
+  const closeForm = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
   useEffect(() => {
-    if (isSaved) leaveForm();
+    if (isSaved) closeForm();
   }, [isSaved]);
 
   return null;

@@ -6,6 +6,7 @@ import { joinParts } from '@/utils/text';
 
 import { AppText } from './AppText';
 import { Chip } from './Chip';
+import { SplitRow } from './SplitRow';
 
 interface RatingScaleProps {
   label: string;
@@ -37,12 +38,12 @@ export const RatingScale: React.FC<RatingScaleProps> = ({
 
   return (
     <View style={styles.container}>
-      <View style={styles.header}>
+      <SplitRow>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="caption">
           {value === null ? hint : (getWord(value) ?? `${value} of ${maximum}`)}
         </AppText>
-      </View>
+      </SplitRow>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {ratings.map(rating => (
           // Zero takes its own line, which leaves 1 to 10 in two even rows of five.
@@ -69,13 +70,6 @@ const CELL_PADDING = 3;
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { flexGrow: 1, flexBasis: '19%', padding: CELL_PADDING },
   zeroCell: { flexBasis: '100%' },

@@ -2,7 +2,7 @@ import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QuestionList } from '@/components/appointments/QuestionList';
-import { AppText, Card, CardRows } from '@/components/common';
+import { AppText, Card, CardRows, SplitRow } from '@/components/common';
 import type { SummaryRow, SummarySection } from '@/domain/summary/summary';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/theme';
@@ -30,10 +30,10 @@ const TableRow: React.FC<TableRowProps> = ({ label, values, columnLabels }) => (
     {values.map(
       (value, index) =>
         value !== '' && (
-          <View key={index} style={styles.cell}>
+          <SplitRow key={index}>
             {columnLabels && <AppText variant="caption">{columnLabels[index]}</AppText>}
             <AppText>{value}</AppText>
-          </View>
+          </SplitRow>
         )
     )}
   </View>
@@ -72,11 +72,4 @@ const styles = StyleSheet.create({
   figure: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.xs },
   fullWidthFigure: { width: '100%' },
   tableRow: { gap: SPACING.xs },
-  cell: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
 });

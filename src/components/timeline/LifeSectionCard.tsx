@@ -2,7 +2,7 @@ import type React from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, ButtonRow, Card, Touchable } from '@/components/common';
+import { AppText, Button, ButtonRow, Card, SplitRow, Touchable } from '@/components/common';
 import { formatYearSpan, type LifeSection } from '@/domain/lifeStages/lifeSections';
 import type { LifeStageName } from '@/domain/lifeStages/lifeStages';
 import { limitMilestones } from '@/domain/lifeStages/milestones';
@@ -14,7 +14,6 @@ import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
 import { formatInteger } from '@/utils/text';
 
 import { MilestoneRow } from './MilestoneRow';
-import { TitleRow } from './TitleRow';
 
 interface SectionTitleProps {
   section: LifeSection;
@@ -57,10 +56,10 @@ const SectionTitle: React.FC<SectionTitleProps> = ({ section: { stage, title }, 
       onPress={() => onSelect({ localDate: stage.startDate, id: stage.eventId })}
       style={styles.title}
     >
-      <TitleRow>
+      <SplitRow>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="caption">{yearSpan}</AppText>
-      </TitleRow>
+      </SplitRow>
     </Touchable>
   );
 };

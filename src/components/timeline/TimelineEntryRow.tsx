@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Icon, Touchable } from '@/components/common';
+import { AppText, Card, Icon, SplitRow, Touchable } from '@/components/common';
 import { formatTags } from '@/domain/timeline/tags';
 import type { TimelineEntry } from '@/domain/timeline/timelineEntry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -11,7 +11,6 @@ import { joinParts } from '@/utils/text';
 
 import { getEventAppearance } from './eventAppearance';
 import { EventMarker } from './EventMarker';
-import { TitleRow } from './TitleRow';
 
 interface TimelineEntryRowProps {
   entry: TimelineEntry;
@@ -63,7 +62,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
           (isHighlighted || isSelected) && styles.highlightedCard,
         ]}
       >
-        <TitleRow>
+        <SplitRow>
           <AppText variant="strong">{title}</AppText>
           <View style={styles.date}>
             {event.flagged && <Icon name="flag" size={14} color={COLORS.amber} />}
@@ -71,7 +70,7 @@ const EntryRow: React.FC<TimelineEntryRowProps> = ({
               {hasShortDate ? formatWeekdayAndDay(event.localDate) : fullDate}
             </AppText>
           </View>
-        </TitleRow>
+        </SplitRow>
         {texts.map((text, index) => (
           <AppText key={index} variant="caption" numberOfLines={MAX_LINES_PER_TEXT}>
             {text}

@@ -1,12 +1,10 @@
 import type React from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common';
+import { AppText, SplitRow } from '@/components/common';
 import type { HeadingRow } from '@/domain/timeline/timelineRows';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { SPACING } from '@/theme';
-
-import { TitleRow } from './TitleRow';
 
 interface TimelineHeadingProps {
   heading: HeadingRow;
@@ -15,12 +13,12 @@ interface TimelineHeadingProps {
 export const TimelineHeading: React.FC<TimelineHeadingProps> = ({ heading }) => {
   const { formatMonth } = useDateFormatter();
   return (
-    <TitleRow style={styles.heading}>
+    <SplitRow style={styles.heading}>
       <AppText variant="heading" role="heading">
         {heading.type === 'year' ? heading.key : formatMonth(heading.key)}
       </AppText>
       {heading.lifeStageName ? <AppText variant="caption">{heading.lifeStageName}</AppText> : null}
-    </TitleRow>
+    </SplitRow>
   );
 };
 

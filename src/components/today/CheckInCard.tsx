@@ -1,7 +1,7 @@
 import type React from 'react';
-import { View } from 'react-native';
 
-import { AppText, Card, LinkRow, RatingScale } from '@/components/common';
+import { CheckInAnswersCard } from '@/components/checkIns/CheckInAnswersCard';
+import { Card, LinkRow, RatingScale } from '@/components/common';
 import type { CheckInAnswers } from '@/domain/checkIns/checkIn';
 import { describeCheckIn, RATING_WORDS } from '@/domain/checkIns/checkInText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
@@ -42,15 +42,11 @@ export const CheckInCard: React.FC = () => {
     );
   }
   return (
-    <Card title="Checked in today">
-      <View>
-        {describeCheckIn(checkIn).map((line, index) => (
-          <AppText key={index} variant="caption" numberOfLines={2}>
-            {line}
-          </AppText>
-        ))}
-      </View>
-      <LinkRow label="Edit check-in" onPress={handleOpen} />
-    </Card>
+    <CheckInAnswersCard
+      title="Checked in today"
+      checkIn={checkIn}
+      maxLineCount={2}
+      onEdit={handleOpen}
+    />
   );
 };

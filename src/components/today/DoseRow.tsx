@@ -2,7 +2,7 @@ import type React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, RowContent, type IconName } from '@/components/common';
-import { STATUS_ICONS } from '@/components/medications/doseStatusIcons';
+import { DOSE_STATUS_ICONS } from '@/components/medications/doseStatusIcons';
 import { SnoozeButton } from '@/components/reminders/SnoozeButton';
 import { isDoseAnswered } from '@/domain/doses/doseLog';
 import { describeScheduledDose } from '@/domain/doses/doseText';
@@ -48,7 +48,7 @@ export const DoseRow: React.FC<DoseRowProps> = ({ dose }) => {
   return (
     <View style={styles.row}>
       <RowContent
-        {...(log ? STATUS_ICONS[log.status] : { icon: getTimeOfDayIcon(dose.time) })}
+        {...(log ? DOSE_STATUS_ICONS[log.status] : { icon: getTimeOfDayIcon(dose.time) })}
         title={medication.name}
         subtitle={describeScheduledDose(
           dose,

@@ -66,22 +66,13 @@ export const TrendChart: React.FC<TrendChartProps> = ({
   };
   const handlePress = () => {
     const { x, y } = touchRef.current;
-    const nearestMarker =
-      markers[
-        findNearestIndex(
-          markers.map(marker => marker.labelX),
-          x
-        )
-      ];
+    const markerPositions = markers.map(marker => marker.labelX);
+    const pointPositions = points.map(point => point.x);
+    const nearestMarker = markers[findNearestIndex(markerPositions, x)];
     if (nearestMarker && y < plot.top) {
       onMarkerSelect(nearestMarker.date);
     } else {
-      selectPoint(
-        findNearestIndex(
-          points.map(point => point.x),
-          x
-        )
-      );
+      selectPoint(findNearestIndex(pointPositions, x));
     }
   };
   const handleAdjust = ({ nativeEvent }: AccessibilityActionEvent) => {

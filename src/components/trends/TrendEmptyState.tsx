@@ -17,7 +17,7 @@ export const TrendEmptyState: React.FC<TrendEmptyStateProps> = ({ category, dayC
   const isHealthStoreAvailable = useIsHealthStoreAvailable();
   const today = useAppSelector(selectToday);
 
-  const getNextStep = () => {
+  const getSuggestedAction = () => {
     switch (category) {
       case 'benefit':
         return {
@@ -52,7 +52,7 @@ export const TrendEmptyState: React.FC<TrendEmptyStateProps> = ({ category, dayC
         };
     }
   };
-  const { hint, ...action } = getNextStep();
+  const { hint, ...action } = getSuggestedAction();
 
   return (
     <EmptyState

@@ -11,6 +11,7 @@ import { Stack } from '../Stack';
 export interface HistoryParamList {
   CalendarDay: { date: LocalDate };
   BleedingHistory: undefined;
+  Trends: undefined;
   Measurements: undefined;
   MeasurementHistory: { seriesKey: string };
   /** `sampleId` edits a measurement. A new one takes `date`, and the name and unit of `templateSampleId`. */

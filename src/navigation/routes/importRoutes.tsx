@@ -1,4 +1,5 @@
 import FileImportScreen from '@/screens/more/FileImportScreen';
+import HealthImportScreen from '@/screens/more/HealthImportScreen';
 
 import { Stack } from '../Stack';
 
@@ -9,6 +10,7 @@ export interface ImportParamList {
 
 export const importRoutes = (
   <Stack.Group>
+    <Stack.Screen name="HealthImport" component={HealthImportScreen} />
     <Stack.Screen name="FileImport" component={FileImportScreen} />
   </Stack.Group>
 );

@@ -2,7 +2,6 @@ import type { ExperimentTemplate } from '@/domain/experiments/experimentTemplate
 import ExperimentDetailScreen from '@/screens/more/ExperimentDetailScreen';
 import ExperimentSetupScreen from '@/screens/more/ExperimentSetupScreen';
 import ExperimentsScreen from '@/screens/more/ExperimentsScreen';
-import HealthImportScreen from '@/screens/more/HealthImportScreen';
 import PaywallScreen from '@/screens/more/PaywallScreen';
 import SubscriptionScreen from '@/screens/more/SubscriptionScreen';
 import TermsScreen from '@/screens/more/TermsScreen';
@@ -13,7 +12,6 @@ export interface ProParamList {
   Paywall: undefined;
   Subscription: undefined;
   Terms: undefined;
-  Trends: undefined;
   Experiments: undefined;
   ExperimentSetup: { template: ExperimentTemplate };
   ExperimentDetail: { experimentId: string };
@@ -27,6 +25,5 @@ export const proRoutes = (
     <Stack.Screen name="Experiments" component={ExperimentsScreen} />
     <Stack.Screen name="ExperimentSetup" component={ExperimentSetupScreen} />
     <Stack.Screen name="ExperimentDetail" component={ExperimentDetailScreen} />
-    <Stack.Screen name="HealthImport" component={HealthImportScreen} />
   </Stack.Group>
 );

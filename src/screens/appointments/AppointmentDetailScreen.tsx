@@ -3,24 +3,15 @@ import type React from 'react';
 import { AppointmentOverview } from '@/components/appointments/AppointmentOverview';
 import { BringUpCard } from '@/components/appointments/BringUpCard';
 import { QuestionList } from '@/components/appointments/QuestionList';
-import { AppText, Button, Card, IconButton, LinkRow, Screen } from '@/components/common';
+import { AppText, Card, ConfirmButton, IconButton, LinkRow, Screen } from '@/components/common';
 import { SummaryLink } from '@/components/summary/SummaryLink';
 import { isAppointmentUpcoming } from '@/domain/appointments/appointmentLists';
 import { getAppointmentTitle } from '@/domain/appointments/appointmentText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectNow } from '@/store/selectors/sessionSelectors';
 import { deleteAppointment } from '@/store/thunks/appointmentThunks';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this appointment?',
-  message:
-    'Its questions and outcome notes are deleted too. The entries you chose to bring up stay on your timeline.',
-  confirmLabel: 'Delete',
-};
 
 const AppointmentDetailScreen: React.FC<AppScreenProps<'AppointmentDetail'>> = ({
   navigation,
@@ -28,13 +19,8 @@ const AppointmentDetailScreen: React.FC<AppScreenProps<'AppointmentDetail'>> = (
 }) => {
   const { appointmentId } = route.params;
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
   const now = useAppSelector(selectNow);
-  const appointment = useAppointment(appointmentId);
-  const [handleDelete] = useAsyncAction(async () => {
-    if (await requestConfirmation(DELETE_CONFIRMATION))
-      await dispatch(deleteAppointment(appointmentId));
-  });
+  const appointment = useRouteAppointment(appointmentId);
   if (!appointment) return null;
 
   const { outcome, questions } = appointment;
@@ -72,7 +58,13 @@ const AppointmentDetailScreen: React.FC<AppScreenProps<'AppointmentDetail'>> = (
         />
       </Card>
       <BringUpCard appointment={appointment} />
-      <Button variant="destructive" label="Delete" onPress={handleDelete} />
+      <ConfirmButton
+        label="Delete"
+        title="Delete this appointment?"
+        message="Its questions and outcome notes are deleted too. The entries you chose to bring up stay on your timeline."
+        confirmLabel="Delete"
+        onConfirm={() => dispatch(deleteAppointment(appointmentId))}
+      />
     </Screen>
   );
 };

@@ -12,7 +12,7 @@ import {
   getAppointmentFormValues,
 } from '@/domain/appointments/appointmentForms';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import { useServices } from '@/hooks/useServices';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectToday } from '@/store/selectors/sessionSelectors';
@@ -25,7 +25,7 @@ const AppointmentEditScreen: React.FC<AppScreenProps<'AppointmentEdit'>> = ({
   const dispatch = useAppDispatch();
   const { createId } = useServices();
   const today = useAppSelector(selectToday);
-  const appointment = useAppointment(route.params?.appointmentId);
+  const appointment = useRouteAppointment(route.params?.appointmentId);
   const [appointmentId] = useState(() => appointment?.id ?? createId());
   const eventIds = route.params?.bringUpEventId ? [route.params.bringUpEventId] : [];
   const form = useForm({

@@ -6,14 +6,14 @@ import { QuestionList } from '@/components/appointments/QuestionList';
 import { Card, FormScreen, FormTextField } from '@/components/common';
 import { outcomeFormSchema } from '@/domain/appointments/appointmentForms';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import type { AppScreenProps } from '@/navigation/types';
 import { saveAppointmentOutcome } from '@/store/thunks/appointmentThunks';
 
 const AppointmentOutcomeScreen: React.FC<AppScreenProps<'AppointmentOutcome'>> = ({ route }) => {
   const { appointmentId } = route.params;
   const dispatch = useAppDispatch();
-  const appointment = useAppointment(appointmentId);
+  const appointment = useRouteAppointment(appointmentId);
   const form = useForm({
     resolver: zodResolver(outcomeFormSchema),
     defaultValues: { outcome: appointment?.outcome ?? '' },

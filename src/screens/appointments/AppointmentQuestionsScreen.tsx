@@ -9,7 +9,7 @@ import {
   questionsFormSchema,
 } from '@/domain/appointments/appointmentForms';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import type { AppScreenProps } from '@/navigation/types';
 import { updateAppointment } from '@/store/thunks/appointmentThunks';
 
@@ -18,7 +18,7 @@ const AppointmentQuestionsScreen: React.FC<AppScreenProps<'AppointmentQuestions'
 }) => {
   const { appointmentId } = route.params;
   const dispatch = useAppDispatch();
-  const appointment = useAppointment(appointmentId);
+  const appointment = useRouteAppointment(appointmentId);
   const form = useForm({
     resolver: zodResolver(questionsFormSchema),
     defaultValues: getQuestionsFormValues(appointment?.questions ?? []),

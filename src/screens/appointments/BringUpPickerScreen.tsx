@@ -1,20 +1,19 @@
 import type React from 'react';
 import { useCallback, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   Button,
+  CardSectionList,
   EmptyState,
   Screen,
   SearchBar,
-  SectionHeader,
-  useContentInsets,
 } from '@/components/common';
 import { TimelineEntryRow } from '@/components/timeline/TimelineEntryRow';
 import type { TimelineEntry } from '@/domain/timeline/timelineEntry';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import { useTimelineEntries } from '@/hooks/useTimelineEntries';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectFlaggedEntries } from '@/store/selectors/appointmentSelectors';
@@ -30,8 +29,7 @@ const NO_MATCHES_TEXT = { title: 'No entries match', hint: 'Try another word or 
 const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ navigation, route }) => {
   const { appointmentId } = route.params;
   const dispatch = useAppDispatch();
-  const contentInsets = useContentInsets();
-  const eventIds = useAppointment(appointmentId)?.eventIds ?? [];
+  const eventIds = useRouteAppointment(appointmentId)?.eventIds ?? [];
   const [query, setQuery] = useState('');
   const flaggedEntries = useAppSelector(state => selectFlaggedEntries(state, query));
   const { entries, isSearching, loadMore } = useTimelineEntries({ query });
@@ -41,7 +39,7 @@ const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ naviga
   const sections = [
     { key: 'Flagged', data: flaggedEntries.filter(isSelectable) },
     { key: 'Timeline', data: otherEntries.filter(isSelectable) },
-  ].filter(section => section.data.length > 0);
+  ];
 
   const handleToggle = useCallback(
     (eventId: string) => void dispatch(toggleAppointmentEvent(appointmentId, eventId)),
@@ -58,39 +56,28 @@ const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ naviga
       <View style={styles.search}>
         <SearchBar label="Search" value={query} onChange={setQuery} />
       </View>
-      <SectionList
+      <CardSectionList
         sections={sections}
         keyExtractor={({ event }) => event.id}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={contentInsets}
         onEndReached={loadMore}
-        ListEmptyComponent={
+        emptyState={
           isSearching ? null : (
             <EmptyState icon="search" {...(query === '' ? NO_ENTRIES_TEXT : NO_MATCHES_TEXT)} />
           )
         }
-        ListFooterComponent={
+        footer={
           isSearching ? (
             <AppText variant="caption" align="center">
               Searching…
             </AppText>
           ) : null
         }
-        renderSectionHeader={({ section }) => (
-          <View style={styles.cell}>
-            <SectionHeader title={section.key} />
-          </View>
-        )}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <TimelineEntryRow
-              entry={item}
-              isSelected={eventIds.includes(item.event.id)}
-              onPress={handleToggle}
-            />
-          </View>
+        renderRow={entry => (
+          <TimelineEntryRow
+            entry={entry}
+            isSelected={eventIds.includes(entry.event.id)}
+            onPress={handleToggle}
+          />
         )}
       />
     </Screen>
@@ -98,8 +85,7 @@ const BringUpPickerScreen: React.FC<AppScreenProps<'BringUpPicker'>> = ({ naviga
 };
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
-  cell: { paddingBottom: SPACING.md },
+  search: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
 });
 
 export default BringUpPickerScreen;

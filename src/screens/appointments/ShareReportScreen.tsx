@@ -4,14 +4,20 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
-import { AppText, Banner, Button, Screen, SegmentedControl } from '@/components/common';
-import { FormExitGuard } from '@/components/common/FormExitGuard';
+import {
+  AppText,
+  Banner,
+  Button,
+  FormExitGuard,
+  Screen,
+  SegmentedControl,
+} from '@/components/common';
 import { ReportFields } from '@/components/summary/ReportFields';
 import { SummarySectionCard } from '@/components/summary/SummarySectionCard';
 import { reportFormSchema, type ReportFormValues } from '@/domain/report/reportForm';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import { useSummary } from '@/hooks/useSummary';
 import type { AppScreenProps } from '@/navigation/types';
 import { shareReport } from '@/store/thunks/reportThunks';
@@ -25,7 +31,7 @@ const VIEW_OPTIONS = [
 const ShareReportScreen: React.FC<AppScreenProps<'ShareReport'>> = ({ navigation, route }) => {
   const { appointmentId, range } = route.params;
   const dispatch = useAppDispatch();
-  const appointment = useAppointment(appointmentId);
+  const appointment = useRouteAppointment(appointmentId);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isPreview, setIsPreview] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -38,7 +44,7 @@ const ShareReportScreen: React.FC<AppScreenProps<'ShareReport'>> = ({ navigation
   const fullSummary = useSummary({ range, appointment });
   const summary = useSummary({ range, appointment, excludedSectionKeys, excludedMedicationIds });
 
-  const revealError = () => {
+  const scrollToError = () => {
     setIsPreview(false);
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   };
@@ -50,9 +56,9 @@ const ShareReportScreen: React.FC<AppScreenProps<'ShareReport'>> = ({ navigation
       if (result === 'proRequired') navigation.navigate('Paywall');
       if (result === 'failed') {
         setHasFailed(true);
-        revealError();
+        scrollToError();
       }
-    }, revealError)()
+    }, scrollToError)()
   );
 
   return (

@@ -18,7 +18,7 @@ import {
   type RangeChoice,
 } from '@/domain/summary/summaryRanges';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { useAppointment } from '@/hooks/useAppointment';
+import { useRouteAppointment } from '@/hooks/useRouteAppointment';
 import { useSummary } from '@/hooks/useSummary';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectIsPro } from '@/store/selectors/entitlementSelectors';
@@ -33,7 +33,7 @@ const SINCE_PREVIOUS_OPTION = {
 
 const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route }) => {
   const appointmentId = route.params?.appointmentId;
-  const appointment = useAppointment(appointmentId);
+  const appointment = useRouteAppointment(appointmentId);
   const appointments = useAppSelector(selectAppointments);
   const today = useAppSelector(selectToday);
   const isPro = useAppSelector(selectIsPro);

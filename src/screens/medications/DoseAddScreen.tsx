@@ -3,8 +3,7 @@ import type React from 'react';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card, DateField, FormScreen, SegmentedControl } from '@/components/common';
-import { FieldFrame } from '@/components/common/FieldFrame';
+import { Card, DateField, FieldFrame, FormScreen, SegmentedControl } from '@/components/common';
 import { DoseFields } from '@/components/medications/form/DoseFields';
 import type { MedicationProps } from '@/components/medications/MedicationRow';
 import { listDoseDrafts } from '@/domain/doses/doseCorrection';

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type React from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card, FormScreen, RowContent } from '@/components/common';
-import { ConfirmButton } from '@/components/medications/ConfirmButton';
+import { Card, ConfirmButton, FormScreen, RowContent } from '@/components/common';
 import { DoseFields } from '@/components/medications/form/DoseFields';
 import type { MedicationProps } from '@/components/medications/MedicationRow';
 import { createDoseFormSchema, toDoseValues, type DoseValues } from '@/domain/doses/doseForm';

@@ -1,9 +1,16 @@
 import type React from 'react';
 import { useMemo, useState } from 'react';
 
-import { DateField, EmptyState, IconButton, ListRow, Screen } from '@/components/common';
-import { CardSectionList, groupByMonth } from '@/components/medications/CardSectionList';
-import { STATUS_ICONS } from '@/components/medications/doseStatusIcons';
+import {
+  CardSectionList,
+  DateField,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Screen,
+} from '@/components/common';
+import { DOSE_STATUS_ICONS } from '@/components/medications/doseStatusIcons';
+import { groupByMonth } from '@/components/medications/groupByMonth';
 import { describeDoseLog, formatDoseTime } from '@/domain/doses/doseLogText';
 import { listLatestLogs } from '@/domain/doses/medicationLogs';
 import { MAXIMUM_DATE, type LocalDate } from '@/domain/time/localDate';
@@ -55,7 +62,7 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
         }
         renderRow={log => (
           <ListRow
-            {...STATUS_ICONS[log.status]}
+            {...DOSE_STATUS_ICONS[log.status]}
             title={formatDoseTime(log, formatter)}
             subtitle={describeDoseLog(log, medication, formatter)}
             trailing={null}

@@ -1,7 +1,7 @@
 import type React from 'react';
 
-import { EmptyState, ListRow, Screen } from '@/components/common';
-import { CardSectionList, groupByMonth } from '@/components/medications/CardSectionList';
+import { CardSectionList, EmptyState, ListRow, Screen } from '@/components/common';
+import { groupByMonth } from '@/components/medications/groupByMonth';
 import { describeCheckIn } from '@/domain/checkIns/checkInText';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';

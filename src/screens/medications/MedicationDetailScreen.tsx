@@ -1,7 +1,6 @@
 import type React from 'react';
 
-import { Button, ButtonRow, IconButton, Screen } from '@/components/common';
-import { ConfirmButton } from '@/components/medications/ConfirmButton';
+import { Button, ButtonRow, ConfirmButton, IconButton, Screen } from '@/components/common';
 import { AdherenceCard } from '@/components/medications/detail/AdherenceCard';
 import { CheckInSummary } from '@/components/medications/detail/CheckInSummary';
 import { DoseGridCard } from '@/components/medications/detail/DoseGridCard';

@@ -1,7 +1,6 @@
 import type React from 'react';
 
-import { EmptyState, IconButton, Screen } from '@/components/common';
-import { CardSectionList } from '@/components/medications/CardSectionList';
+import { CardSectionList, EmptyState, IconButton, Screen } from '@/components/common';
 import { MedicationRow } from '@/components/medications/MedicationRow';
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -29,7 +28,7 @@ const MedicationsScreen: React.FC = () => {
       }
     >
       <CardSectionList
-        sections={sections.filter(section => section.data.length > 0)}
+        sections={sections}
         header={<ReminderPermissionBanner />}
         renderRow={medication => <MedicationRow medication={medication} />}
         emptyState={

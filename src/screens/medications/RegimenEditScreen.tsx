@@ -3,8 +3,7 @@ import type React from 'react';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { AppText, Card, FormScreen } from '@/components/common';
-import { ConfirmButton } from '@/components/medications/ConfirmButton';
+import { AppText, Card, ConfirmButton, FormScreen } from '@/components/common';
 import { AmountFields } from '@/components/medications/form/AmountFields';
 import { DateFields } from '@/components/medications/form/DateFields';
 import { DoseOptionsCard, hasDoseOptions } from '@/components/medications/form/DoseOptionsCard';

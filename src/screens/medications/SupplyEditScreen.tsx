@@ -3,8 +3,7 @@ import type React from 'react';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppText, Card, FormScreen, FormTextField } from '@/components/common';
-import { ConfirmButton } from '@/components/medications/ConfirmButton';
+import { AppText, Card, ConfirmButton, FormScreen, FormTextField } from '@/components/common';
 import type { MedicationProps } from '@/components/medications/MedicationRow';
 import {
   supplyFormSchema,

@@ -1,12 +1,12 @@
 import type React from 'react';
 
 import { ExportStatus } from '@/components/backup/ExportStatus';
-import { useExport } from '@/components/backup/useExport';
-import { useLastExportText } from '@/components/backup/useLastExportText';
 import { AppText, Button, Card, ListRow, RowContent, Screen } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useExport } from '@/hooks/useExport';
+import { useLastExportText } from '@/hooks/useLastExportText';
 import { selectRecordCount } from '@/store/selectors/backupSelectors';
 import { exportBackup } from '@/store/thunks/exportThunks';
 import { formatCount } from '@/utils/text';

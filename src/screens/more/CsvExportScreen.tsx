@@ -1,12 +1,12 @@
 import type React from 'react';
 
 import { ExportStatus } from '@/components/backup/ExportStatus';
-import { useExport } from '@/components/backup/useExport';
 import { AppText, Icon, ListRow, Screen, type IconName } from '@/components/common';
 import type { CsvTableName } from '@/domain/csv/csvTables';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useExport } from '@/hooks/useExport';
 import { exportCsvTable } from '@/store/thunks/exportThunks';
 import { COLORS } from '@/theme';
 

@@ -1,11 +1,11 @@
 import type React from 'react';
 import { useState } from 'react';
 
-import { useLastExportText } from '@/components/backup/useLastExportText';
 import { AppText, Button, Card, ListRow, RowContent, Screen, TextField } from '@/components/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLastExportText } from '@/hooks/useLastExportText';
 import { useServices } from '@/hooks/useServices';
 import { selectRecordCount } from '@/store/selectors/backupSelectors';
 import { deleteAllData } from '@/store/thunks/deleteAllThunks';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type React from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppText, Card, FormField, FormScreen } from '@/components/common';
+import { Card, FormField, FormScreen, TextCard } from '@/components/common';
 import { PeriodFields } from '@/components/experiments/PeriodFields';
 import { ProductField } from '@/components/experiments/ProductField';
 import { experimentFormSchema, type ExperimentValues } from '@/domain/experiments/experimentForm';
@@ -36,9 +36,7 @@ const ExperimentSetupScreen: React.FC<AppScreenProps<'ExperimentSetup'>> = ({ ro
       form={form}
       onSubmit={values => dispatch(startExperiment(values))}
     >
-      <Card title={question}>
-        <AppText variant="caption">{guidance}</AppText>
-      </Card>
+      <TextCard title={question}>{guidance}</TextCard>
       {metric === 'benefit' && (
         <FormField control={form.control} name="medicationId">
           {field => <ProductField {...field} />}

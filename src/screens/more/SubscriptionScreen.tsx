@@ -4,11 +4,11 @@ import { AppText, Banner, Button, Card, LinkRow, RowContent, Screen } from '@/co
 import { BillingOutcomeBanner } from '@/components/pro/BillingOutcomeBanner';
 import { FreeFeaturesCard } from '@/components/pro/FreeFeaturesCard';
 import { ProFeaturesCard } from '@/components/pro/ProFeaturesCard';
-import { useBillingRequest } from '@/components/pro/useBillingRequest';
 import { CACHE_LIFETIME_DAYS } from '@/domain/entitlement/entitlement';
 import { describeSubscription } from '@/domain/entitlement/entitlementText';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBillingRequest } from '@/hooks/useBillingRequest';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectEntitlement, selectIsPro } from '@/store/selectors/entitlementSelectors';

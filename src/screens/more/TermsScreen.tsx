@@ -1,6 +1,6 @@
 import type React from 'react';
 
-import { AppText, Card, DisclaimerCard, Screen } from '@/components/common';
+import { DisclaimerCard, Screen, TextCard } from '@/components/common';
 import { CACHE_LIFETIME_DAYS } from '@/domain/entitlement/entitlement';
 
 const SECTIONS = [
@@ -29,9 +29,9 @@ const SECTIONS = [
 const TermsScreen: React.FC = () => (
   <Screen title="Terms of use">
     {SECTIONS.map(({ title, text }) => (
-      <Card key={title} title={title}>
-        <AppText variant="caption">{text}</AppText>
-      </Card>
+      <TextCard key={title} title={title}>
+        {text}
+      </TextCard>
     ))}
     <DisclaimerCard />
   </Screen>

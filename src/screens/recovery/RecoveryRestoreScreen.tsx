@@ -1,8 +1,8 @@
 import type React from 'react';
 
 import { RestoreFlow } from '@/components/backup/RestoreFlow';
-import type { Exporter } from '@/components/backup/useExport';
 import { Banner, IconButton, Screen } from '@/components/common';
+import type { Exporter } from '@/hooks/useExport';
 import { useServices } from '@/hooks/useServices';
 import type { PersistedState } from '@/store/persistedState';
 import { buildRecoveredState, shareReadableState, unlockReadableState } from '@/store/recovery';

@@ -2,10 +2,10 @@ import type React from 'react';
 import { useState } from 'react';
 
 import { ExportStatus } from '@/components/backup/ExportStatus';
-import { useExport } from '@/components/backup/useExport';
 import { AppText, Banner, Button, Card, RowContent, Screen } from '@/components/common';
 import { countStoredRecords } from '@/domain/backup/backup';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useExport } from '@/hooks/useExport';
 import { useServices } from '@/hooks/useServices';
 import type { PersistedState } from '@/store/persistedState';
 import { shareReadableState, unlockReadableState } from '@/store/recovery';
@@ -33,7 +33,7 @@ const UNREADABLE_NOTICE: Notice = {
 const RecoveryScreen: React.FC<RecoveryScreenProps> = ({ onRetry, onRestore }) => {
   const services = useServices();
   const [notice, setNotice] = useState<Notice | null>(null);
-  const [stateToRestoreInto, setStateToRestoreInto] = useState<PersistedState | null>(null);
+  const [readableState, setReadableState] = useState<PersistedState | null>(null);
   const [runExport, exportState] = useExport();
 
   async function readState(): Promise<PersistedState | null> {
@@ -54,16 +54,16 @@ const RecoveryScreen: React.FC<RecoveryScreenProps> = ({ onRetry, onRestore }) =
     await runExport(onProgress => shareReadableState(services, state, onProgress));
   });
   const [handleOpenRestore, isOpeningRestore] = useAsyncAction(async () =>
-    setStateToRestoreInto(await readState())
+    setReadableState(await readState())
   );
   const isBusy = isExporting || isOpeningRestore;
 
-  if (stateToRestoreInto) {
+  if (readableState) {
     return (
       <RecoveryRestoreScreen
-        readableState={stateToRestoreInto}
+        readableState={readableState}
         onRestore={onRestore}
-        onClose={() => setStateToRestoreInto(null)}
+        onClose={() => setReadableState(null)}
       />
     );
   }

@@ -1,32 +1,27 @@
 import type React from 'react';
 
 import { BringUpButton } from '@/components/appointments/BringUpButton';
-import { Button, IconButton, Screen } from '@/components/common';
+import { Screen } from '@/components/common';
+import { DeleteEntryButton } from '@/components/timeline/DeleteEntryButton';
+import { EditEntryButton } from '@/components/timeline/EditEntryButton';
 import { EntrySummaryCard } from '@/components/timeline/EntrySummaryCard';
 import { getEventAppearance } from '@/components/timeline/eventAppearance';
 import { FlagSwitch } from '@/components/timeline/FlagSwitch';
 import { MedicationUsageCard } from '@/components/timeline/MedicationUsageCard';
-import type { TimelineEvent } from '@/domain/timeline/timelineEvent';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useCloseWhenMissing } from '@/hooks/useCloseWhenMissing';
-import { useEntryActions } from '@/hooks/useEntryActions';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectEventById } from '@/store/selectors/timelineSelectors';
 import { setEventFlag } from '@/store/thunks/timelineThunks';
 
-interface EventDetailProps {
-  event: TimelineEvent;
-}
-
-const EventDetail: React.FC<EventDetailProps> = ({ event }) => {
+const EventDetailScreen: React.FC<AppScreenProps<'EventDetail'>> = ({ route }) => {
   const dispatch = useAppDispatch();
-  const { editEntry, deleteEntry } = useEntryActions(event);
+  const event = useAppSelector(state => selectEventById(state, route.params.eventId));
+  useCloseWhenMissing(!event);
+  if (!event) return null;
 
   return (
-    <Screen
-      title={getEventAppearance(event).label}
-      actions={<IconButton icon="create-outline" label="Edit" onPress={editEntry} />}
-    >
+    <Screen title={getEventAppearance(event).label} actions={<EditEntryButton event={event} />}>
       <EntrySummaryCard event={event} />
       <FlagSwitch
         value={event.flagged}
@@ -34,15 +29,9 @@ const EventDetail: React.FC<EventDetailProps> = ({ event }) => {
       />
       <BringUpButton eventId={event.id} />
       <MedicationUsageCard date={event} />
-      <Button variant="destructive" label="Delete" onPress={deleteEntry} />
+      <DeleteEntryButton event={event} />
     </Screen>
   );
-};
-
-const EventDetailScreen: React.FC<AppScreenProps<'EventDetail'>> = ({ route }) => {
-  const event = useAppSelector(state => selectEventById(state, route.params.eventId));
-  useCloseWhenMissing(!event);
-  return event ? <EventDetail event={event} /> : null;
 };
 
 export default EventDetailScreen;

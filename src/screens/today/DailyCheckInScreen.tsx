@@ -3,8 +3,7 @@ import type React from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 
 import { DailyCheckInFields } from '@/components/checkIns/DailyCheckInFields';
-import { FormScreen, IconButton } from '@/components/common';
-import { DISCARD_CONFIRMATION } from '@/components/common/FormExitGuard';
+import { DISCARD_CONFIRMATION, FormScreen, IconButton } from '@/components/common';
 import { EMPTY_ANSWERS } from '@/domain/checkIns/checkIn';
 import {
   createDailyCheckInFormSchema,

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme';
 
 import type { MedicationProps } from '../MedicationRow';
 
-import { DayCell } from './DayCell';
+import { DayStatusCell } from './DayStatusCell';
 
 const LEGEND: { status: DayStatus; label: string }[] = [
   { status: 'taken', label: DOSE_STATUS_LABELS.taken },
@@ -50,7 +50,7 @@ export const DoseGridCard: React.FC<MedicationProps> = ({ medication }) => {
             <View style={styles.grid}>
               {days.map(({ date, status }) => (
                 <View key={date} style={styles.gridCell}>
-                  <DayCell status={status} />
+                  <DayStatusCell status={status} />
                 </View>
               ))}
             </View>
@@ -59,7 +59,7 @@ export const DoseGridCard: React.FC<MedicationProps> = ({ medication }) => {
                 ({ status, label }) => (
                   <View key={status} style={styles.legendItem}>
                     <View style={styles.legendCell}>
-                      <DayCell status={status} />
+                      <DayStatusCell status={status} />
                     </View>
                     <AppText variant="small" tone="secondary">
                       {label}

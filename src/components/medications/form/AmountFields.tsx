@@ -1,10 +1,9 @@
 import type React from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { FormField, FormTextField } from '@/components/common';
+import { FieldPair, FormField, FormTextField } from '@/components/common';
 import type { DosingValues } from '@/domain/medications/forms/dosingForm';
 
-import { FieldPair } from './FieldPair';
 import { SuggestionField } from './SuggestionField';
 
 const UNITS = [

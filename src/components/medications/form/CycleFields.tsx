@@ -2,11 +2,9 @@ import type React from 'react';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { FormTextField, SegmentedControl } from '@/components/common';
+import { FieldPair, FormTextField, SegmentedControl } from '@/components/common';
 import type { DosingValues } from '@/domain/medications/forms/dosingForm';
 import { getCycleReferenceDate } from '@/domain/medications/forms/dosingValues';
-
-import { FieldPair } from './FieldPair';
 
 const PRESETS = [
   { label: '21/7', activeDays: '21', pauseDays: '7' },

@@ -1,8 +1,7 @@
 import type React from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { Card, FormField, FormTextField, NamePicker } from '@/components/common';
-import { FieldFrame } from '@/components/common/FieldFrame';
+import { Card, FieldFrame, FormField, FormTextField, NamePicker } from '@/components/common';
 import type { MedicationValues } from '@/domain/medications/forms/medicationForm';
 
 import { SuggestionField } from './SuggestionField';

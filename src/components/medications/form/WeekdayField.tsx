@@ -1,7 +1,6 @@
 import type React from 'react';
 
-import { Chip, ChipGroup } from '@/components/common';
-import { FieldFrame, type FieldFrameProps } from '@/components/common/FieldFrame';
+import { Chip, ChipGroup, FieldFrame, type FieldFrameProps } from '@/components/common';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { toggleItem } from '@/utils/collections';
 

@@ -1,6 +1,6 @@
 import { listDates } from '@/domain/time/localDate';
 import { buildCheckIn, buildExperiment } from '@tests/support/builders';
-import { buildSleepCheckIns } from '@tests/support/buildSleepCheckIns';
+import { buildSleepCheckIns } from '@tests/support/historyBuilders';
 
 import { calculateExperimentResult } from '../experimentResult';
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { DoseLog } from '@/domain/doses/doseLog';
 import { buildDoseLog, buildMedication } from '@tests/support/builders';
 import { enterText, pressButton, pressRadio } from '@tests/support/interactions';
-import { openMedicationDetail } from '@tests/support/medicationScreens';
+import { openMedicationDetail } from '@tests/support/screenOpeners';
 
 async function openDoseHistory(doseLogs: DoseLog[], medication = buildMedication()) {
   const app = await openMedicationDetail(medication, { records: { doseLogs } });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCheckIn, buildMedication } from '@tests/support/builders';
 import { enterText, pressButton } from '@tests/support/interactions';
-import { openMedicationDetail } from '@tests/support/medicationScreens';
+import { openMedicationDetail } from '@tests/support/screenOpeners';
 
 const PRODUCT_FIELDS = { type: 'product', medicationId: 'medication-1' } as const;
 const checkIns = [

@@ -7,7 +7,7 @@ import {
   pressCheckbox,
   pressRadio,
 } from '@tests/support/interactions';
-import { openMedicationForm } from '@tests/support/medicationScreens';
+import { openMedicationForm } from '@tests/support/screenOpeners';
 
 async function openNamedForm() {
   const app = await openMedicationForm();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDoseLog, buildMedication } from '@tests/support/builders';
 import { enterText, pressButton, pressSwitch } from '@tests/support/interactions';
-import { openMedicationDetail } from '@tests/support/medicationScreens';
+import { openMedicationDetail } from '@tests/support/screenOpeners';
 
 describe('MedicationEditScreen for a stored medication', () => {
   it('renames a medication with a stored amount of 1.125 without writing history', async () => {

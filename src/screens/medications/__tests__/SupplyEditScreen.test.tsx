@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMedication } from '@tests/support/builders';
 import { enterText, pressButton } from '@tests/support/interactions';
-import { openMedicationDetail } from '@tests/support/medicationScreens';
 import { renderApp } from '@tests/support/renderApp';
+import { openMedicationDetail } from '@tests/support/screenOpeners';
 
 const lowMedication = buildMedication({
   supplyCount: { quantity: 4, countedAt: '2027-01-08T07:00:00.000Z' },

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { RecordArrays } from '@/domain/records/records';
 import { buildExperiment, buildMedication } from '@tests/support/builders';
-import { buildSleepCheckIns } from '@tests/support/buildSleepCheckIns';
+import { buildSleepCheckIns } from '@tests/support/historyBuilders';
 import { pressButton, pressRadio } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 const COMPLETE_EXPERIMENT_RECORDS = {
   experiments: [buildExperiment({ baselineStart: '2026-12-01' })],
@@ -15,12 +15,12 @@ const COMPLETE_EXPERIMENT_RECORDS = {
 };
 
 function openExperiments(records: Partial<RecordArrays> = {}) {
-  return renderMoreScreen('Experiments', { entitlementMode: 'pro', records });
+  return openMoreScreen('Experiments', { entitlementMode: 'pro', records });
 }
 
 describe('starting an experiment', () => {
   it('is locked for a free user', async () => {
-    await renderMoreScreen('Experiments');
+    await openMoreScreen('Experiments');
 
     expect(screen.getByRole('button', { name: 'See Pro' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Does/ })).toBeNull();

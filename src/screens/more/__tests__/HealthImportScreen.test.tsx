@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openTab, pressButton, pressRadio, pressSwitch } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 describe('HealthImportScreen', () => {
   it('is hidden on a device without a health store', async () => {
@@ -20,7 +20,7 @@ describe('HealthImportScreen', () => {
     ['limited-history', /only shares days from 10 Dec 2026/],
     ['error', /^The import didn’t finish$/],
   ] as const)('explains the result in health mode %s', async (mode, expectedText) => {
-    const { services } = await renderMoreScreen('Health import');
+    const { services } = await openMoreScreen('Health import');
     services.health.setMode(mode);
     await pressRadio('365 days');
 
@@ -30,7 +30,7 @@ describe('HealthImportScreen', () => {
   });
 
   it('shows progress during a slow read', async () => {
-    const { services } = await renderMoreScreen('Health import');
+    const { services } = await openMoreScreen('Health import');
     services.health.setMode('delay');
 
     await pressButton('Import');
@@ -39,7 +39,7 @@ describe('HealthImportScreen', () => {
   });
 
   it('rejects a range of 366 days before it requests access', async () => {
-    const app = await renderMoreScreen('Health import');
+    const app = await openMoreScreen('Health import');
     await app.pickDate(/^First day/, '2026-01-08');
 
     await pressButton('Import');
@@ -49,7 +49,7 @@ describe('HealthImportScreen', () => {
   });
 
   it('turns automatic import on for a subscriber', async () => {
-    const { store } = await renderMoreScreen('Health import', { entitlementMode: 'pro' });
+    const { store } = await openMoreScreen('Health import', { entitlementMode: 'pro' });
 
     await pressSwitch('Automatic import');
 
@@ -57,7 +57,7 @@ describe('HealthImportScreen', () => {
   });
 
   it('opens the paywall when a free user presses the switch', async () => {
-    await renderMoreScreen('Health import');
+    await openMoreScreen('Health import');
 
     await pressSwitch('Automatic import');
 

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { selectIsPro } from '@/store/selectors/entitlementSelectors';
 import type { EntitlementMode } from '@dev/entitlement.fake';
 import { pressButton, pressRadio, runAndSettle } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 async function openPaywall(entitlementMode?: EntitlementMode) {
-  const app = await renderMoreScreen('Subscription', { entitlementMode });
+  const app = await openMoreScreen('Subscription', { entitlementMode });
   await pressButton('See Pro');
   return app;
 }

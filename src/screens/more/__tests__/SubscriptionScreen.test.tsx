@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@tests/support/interactions';
-import { renderMoreScreen } from '@tests/support/renderMoreScreen';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 describe('SubscriptionScreen', () => {
   it.each([
@@ -11,13 +11,13 @@ describe('SubscriptionScreen', () => {
     ['expired', 'Pro ended on 7 Jan 2027. Your records are all still here.'],
     ['error', 'Couldn’t check with the store'],
   ] as const)('in mode %s shows "%s"', async (entitlementMode, expectedText) => {
-    await renderMoreScreen('Subscription', { entitlementMode });
+    await openMoreScreen('Subscription', { entitlementMode });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('shows Pro as unconfirmed once the cache has expired', async () => {
-    const app = await renderMoreScreen('Subscription', { entitlementMode: 'pro' });
+    const app = await openMoreScreen('Subscription', { entitlementMode: 'pro' });
     app.services.entitlement.setMode('error');
 
     await app.reopenApp('2027-01-16T09:00');
@@ -26,7 +26,7 @@ describe('SubscriptionScreen', () => {
   });
 
   it('says when there is nothing to restore', async () => {
-    await renderMoreScreen('Subscription');
+    await openMoreScreen('Subscription');
 
     await pressButton('Restore purchases');
 

@@ -9,8 +9,7 @@ import {
   buildSample,
 } from '@tests/support/builders';
 import { enterText, pressButton, pressRadio, pressSwitch } from '@tests/support/interactions';
-
-import { openTimeline } from './openTimeline';
+import { openTimeline } from '@tests/support/screenOpeners';
 
 const WEIGHT = buildSample({ type: 'body_mass', sourceId: 'manual:1', value: 68, unit: 'kg' });
 const CHECK_IN_RECORDS = {

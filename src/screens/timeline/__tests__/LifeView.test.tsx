@@ -4,8 +4,7 @@ import { listDates } from '@/domain/time/localDate';
 import type { TimelineEvent } from '@/domain/timeline/timelineEvent';
 import { buildEvent } from '@tests/support/builders';
 import { enterText, pressButton, pressRadio } from '@tests/support/interactions';
-
-import { openTimeline } from './openTimeline';
+import { openTimeline } from '@tests/support/screenOpeners';
 
 const PREGNANCY = buildEvent({
   title: 'Pregnancy',

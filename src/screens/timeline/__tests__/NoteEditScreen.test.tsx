@@ -9,8 +9,7 @@ import {
   pressRadio,
   pressSwitch,
 } from '@tests/support/interactions';
-
-import { openTimeline } from './openTimeline';
+import { openTimeline } from '@tests/support/screenOpeners';
 
 async function openNewNote(events: TimelineEvent[] = []) {
   const app = await openTimeline({ records: { events } });

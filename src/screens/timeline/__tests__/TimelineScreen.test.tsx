@@ -9,9 +9,8 @@ import {
   pressRadio,
 } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
+import { openTimeline } from '@tests/support/screenOpeners';
 import { setTimeZone } from '@tests/support/timeZone';
-
-import { openTimeline } from './openTimeline';
 
 const RECORDS = {
   checkIns: [

@@ -7,8 +7,7 @@ import {
   buildSample,
 } from '@tests/support/builders';
 import { pressButton } from '@tests/support/interactions';
-
-import { openTimeline } from './openTimeline';
+import { openTimeline } from '@tests/support/screenOpeners';
 
 const RECORDS = {
   medications: [buildMedication()],

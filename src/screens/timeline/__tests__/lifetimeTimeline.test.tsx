@@ -3,8 +3,7 @@ import { screen, waitForElementToBeRemoved } from '@testing-library/react-native
 import { buildLifetimeScenario } from '@dev/scenarios/lifetime';
 import { DEFAULT_NOW } from '@dev/services.fake';
 import { enterText, pressButton, pressRadio } from '@tests/support/interactions';
-
-import { openTimeline } from './openTimeline';
+import { openTimeline } from '@tests/support/screenOpeners';
 
 const records = buildLifetimeScenario(new Date(DEFAULT_NOW), 40);
 

@@ -1,5 +1,5 @@
 import { buildExperiment } from '@tests/support/builders';
-import { buildSleepCheckIns } from '@tests/support/buildSleepCheckIns';
+import { buildSleepCheckIns } from '@tests/support/historyBuilders';
 import { openStore } from '@tests/support/openStore';
 
 import { saveDailyCheckIn } from '../checkInThunks';

@@ -1,6 +1,7 @@
-import { useAppSelector } from '@/hooks/storeHooks';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { selectLastExportDate } from '@/store/selectors/backupSelectors';
+
+import { useAppSelector } from './storeHooks';
+import { useDateFormatter } from './useDateFormatter';
 
 /** Says "exported", never "saved": the share sheet cannot confirm that she kept the file. */
 export function useLastExportText(): string {

@@ -1,18 +1,16 @@
 import type React from 'react';
 
-import { Button } from '@/components/common';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation, type ConfirmationRequest } from '@/hooks/useConfirmation';
 
-interface ConfirmButtonProps {
+import { Button } from './Button';
+
+interface ConfirmButtonProps extends ConfirmationRequest {
   label: string;
-  title: string;
-  message: string;
-  confirmLabel: string;
   onConfirm: () => Promise<unknown>;
 }
 
-/** A destructive button that asks before it runs `onConfirm`. */
+/** A destructive button that requests confirmation before it calls `onConfirm`. */
 export const ConfirmButton: React.FC<ConfirmButtonProps> = ({ label, onConfirm, ...request }) => {
   const requestConfirmation = useConfirmation();
   const [handlePress] = useAsyncAction(async () => {

@@ -1,11 +1,10 @@
 import type React from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { SectionHeader, useContentInsets } from '@/components/common';
-import type { DateFormatter } from '@/domain/time/dateFormatter';
-import { getMonthKey, type LocalDate } from '@/domain/time/localDate';
 import { SPACING } from '@/theme';
-import { groupBy } from '@/utils/collections';
+
+import { useContentInsets } from './Screen';
+import { SectionHeader } from './SectionHeader';
 
 interface Section<Item> {
   /** Also the visible title. */
@@ -14,40 +13,38 @@ interface Section<Item> {
 }
 
 interface CardSectionListProps<Item> {
+  /** A section without items is omitted. */
   sections: readonly Section<Item>[];
+  /** Defaults to the item's `id`. */
+  keyExtractor?: (item: Item) => string;
   renderRow: (item: Item) => React.ReactNode;
   header?: React.ReactElement;
-  emptyState: React.ReactElement;
+  footer?: React.ReactElement | null;
+  emptyState: React.ReactElement | null;
   onEndReached?: () => void;
 }
 
-export function groupByMonth<Item extends { date: LocalDate }>(
-  items: readonly Item[],
-  { formatMonth }: DateFormatter
-): Section<Item>[] {
-  return [...groupBy(items, item => getMonthKey(item.date))].map(([monthKey, data]) => ({
-    key: formatMonth(monthKey),
-    data,
-  }));
-}
-
 /** A virtualised list of cards under section headers, for a screen with the `list` layout. */
-export const CardSectionList = <Item extends { id: string }>({
+export const CardSectionList = <Item,>({
   sections,
   renderRow,
   header,
+  footer,
   emptyState,
-  onEndReached,
+  ...listProps
 }: CardSectionListProps<Item>) => (
   <SectionList<Item, Section<Item>>
-    sections={sections}
+    {...listProps}
+    sections={sections.filter(section => section.data.length > 0)}
     stickySectionHeadersEnabled={false}
     initialNumToRender={14}
     windowSize={7}
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode="on-drag"
     contentContainerStyle={useContentInsets()}
     ListHeaderComponent={header}
+    ListFooterComponent={footer}
     ListEmptyComponent={emptyState}
-    onEndReached={onEndReached}
     renderSectionHeader={({ section }) => (
       <View style={styles.sectionHeader}>
         <SectionHeader title={section.key} />

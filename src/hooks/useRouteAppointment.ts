@@ -5,7 +5,7 @@ import { useAppSelector } from './storeHooks';
 import { useCloseWhenMissing } from './useCloseWhenMissing';
 
 /** Returns the appointment, and closes the screen when a given `appointmentId` matches none. */
-export function useAppointment(appointmentId: string | undefined): Appointment | undefined {
+export function useRouteAppointment(appointmentId: string | undefined): Appointment | undefined {
   const appointment = useAppSelector(state => selectAppointmentById(state, appointmentId));
   useCloseWhenMissing(appointmentId !== undefined && !appointment);
   return appointment;

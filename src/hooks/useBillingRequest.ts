@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/storeHooks';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { BillingOutcome } from '@/store/thunks/entitlementThunks';
 import type { AppThunk } from '@/store/types';
+
+import { useAppDispatch } from './storeHooks';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Runs one purchase or restore at a time, and holds the outcome of the latest. */
 export function useBillingRequest() {

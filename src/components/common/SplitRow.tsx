@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@/theme';
 
 /** Puts its second child on the right, or below the first when both do not fit. */
-export const TitleRow: React.FC<Pick<ViewProps, 'style' | 'children'>> = ({ style, children }) => (
-  <View style={[styles.row, style]}>{children}</View>
+export const SplitRow: React.FC<ViewProps> = ({ style, ...viewProps }) => (
+  <View style={[styles.row, style]} {...viewProps} />
 );
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/common';
 import type { DayStatus } from '@/domain/doses/medicationLogs';
 import { COLORS, RADII } from '@/theme';
 
-interface DayCellProps {
+interface DayStatusCellProps {
   status: DayStatus;
 }
 
@@ -18,7 +18,7 @@ const ICONS: Record<DayStatus, IconName | null> = {
 };
 
 /** A square as wide as its parent. Each status has its own mark, so colour is not needed. */
-export const DayCell: React.FC<DayCellProps> = ({ status }) => {
+export const DayStatusCell: React.FC<DayStatusCellProps> = ({ status }) => {
   const icon = ICONS[status];
   return (
     <View style={[styles.cell, styles[status]]}>
