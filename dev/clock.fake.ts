@@ -1,7 +1,7 @@
 import type { Clock } from '@/services/clock/Clock';
 
-export interface FakeClock extends Clock {
-  /** Jumps to `now` and fires the timers that are due by then. */
+interface FakeClock extends Clock {
+  /** Sets the time to `now` and fires the timers that are due by then. */
   setNow: (now: Date | string) => void;
   advanceTime: (durationMs: number) => void;
 }

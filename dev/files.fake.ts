@@ -12,7 +12,7 @@ interface FakeFileService extends FileService {
   sharedFiles: SharedFile[];
   /** The names of the exports and picked copies that are still in the cache. */
   temporaryFileNames: Set<string>;
-  /** Sets the file that the next `pickFile` returns; without one she cancels the picker. */
+  /** Sets the file that the next `pickFile` returns; without one it resolves to null. */
   stageFile: (name: string, content: string | Uint8Array, overrides?: Partial<PickedFile>) => void;
 }
 

@@ -29,7 +29,7 @@ interface Trigger {
 
 interface FakeReminderScheduler extends ReminderScheduler {
   access: NotificationAccess;
-  /** Her answer to the permission prompt. */
+  /** The result of the permission prompt. */
   grantsPermission: boolean;
   isSchedulingFailing: boolean;
   permissionRequestCount: number;

@@ -16,7 +16,7 @@ import { createFakeSystemSettings } from './systemSettings.fake';
 /** A Friday. Without an offset it is read in the current time zone. */
 export const DEFAULT_NOW = '2027-01-08T09:00';
 
-/** Creates a whole fake phone. Its state survives a restart of the app. */
+/** Creates a fake of every service. Their state survives a restart of the app. */
 export function createFakeServices(now: Date | string = DEFAULT_NOW) {
   const clock = createFakeClock(now);
   const haptics: Services['haptics'] = { playFeedback: () => undefined };

@@ -28,7 +28,7 @@ const DAILY_NOTES = [
   'Slept with the window open.',
 ];
 
-/** From 0 to 1. */
+/** Returns the symptom intensity, from 0 to 1, at `daysAgo` days before today. */
 function getSymptomLevel(daysAgo: number): number {
   if (daysAgo > GEL_START_DAYS_AGO - 14) return 0.8;
   return daysAgo > DOSE_CHANGE_DAYS_AGO - 7 ? 0.6 : 0.25;

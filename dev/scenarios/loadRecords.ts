@@ -9,7 +9,7 @@ import { slicesReplaced } from '@/store/actions';
 import { missedDoseCutoffMoved } from '@/store/slices/deviceSlice';
 import { commitState, type SaveThunk } from '@/store/thunks/saveThunks';
 
-/** Replaces all records with `records`, as if she had accepted the disclaimer and entered them. */
+/** Replaces all records with `records`, and marks the disclaimer as accepted. */
 export function loadRecords(
   records: Partial<RecordArrays>,
   settings: Partial<Settings> = {}

@@ -1,7 +1,7 @@
 import type { Services } from './Services';
 
 export interface TrackedServices extends Services {
-  /** Whether a picker, share sheet, payment sheet or system prompt that the app opened is up. */
+  /** Whether a picker, share sheet, payment sheet or system prompt of the app is open. */
   isSystemFlowOpen: () => boolean;
 }
 
@@ -14,8 +14,8 @@ function overrideMembers<Service extends object>(
 }
 
 /**
- * Counts the calls that hand the screen to the system. Android reports each of them as a move to
- * the background, which the app lock must not take for her leaving the app.
+ * Counts the pending calls that present system UI. Android reports each of them as a move to
+ * the background, which the app lock must not treat as the user leaving the app.
  */
 export function trackSystemFlows(services: Services): TrackedServices {
   const { entitlement, files, health, pdfPrinter, reminderScheduler, security } = services;

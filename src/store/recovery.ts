@@ -10,7 +10,7 @@ import { createMissedDoseCutoff } from './slices/deviceSlice';
 import { getRestoredSlices } from './thunks/restoreThunks';
 
 /**
- * Resolves to the readable part of the stored state, or to null when she does not pass the device
+ * Resolves to the readable part of the stored state, or to null when the user fails the device
  * lock. The lock applies unless the stored app-lock setting is readable and off.
  */
 export async function unlockReadableState({

@@ -14,7 +14,7 @@ import type { RootState } from './rootReducer';
 interface Persistence {
   /** Resolves once the current state is durable, and rejects when the write fails. */
   commitPendingWrites: () => Promise<void>;
-  /** Erases the storage and writes the committed state again. A kill in between loses that state. */
+  /** Erases the storage and writes the committed state again. Termination in between loses it. */
   rewriteStorage: () => Promise<void>;
   /** For each running transaction, the record changes saved since it began. */
   openTransactions: Set<RecordChanges[]>;

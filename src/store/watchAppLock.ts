@@ -4,7 +4,7 @@ import { appLocked, obscuringToggled } from './slices/appLockSlice';
 import { unlockApp } from './thunks/appLockThunks';
 import type { AppDispatch } from './types';
 
-/** She can leave the app from inside a picker, so a system flow defers the lock only this long. */
+/** The user can leave the app from a picker, so a system flow defers the lock only this long. */
 const SYSTEM_FLOW_TIMEOUT_MS = 5 * 60_000;
 
 /** Locks and covers the app as its status changes. Returns a function that stops watching. */

@@ -13,7 +13,7 @@ export const appointmentSchema = baseRecordSchema.extend({
   eventIds: z.array(idSchema),
   outcome: z.string(),
   status: z.enum(['planned', 'done', 'cancelled']),
-  /** Whether to remind her on the day before. */
+  /** Whether a reminder fires on the day before `at`. */
   reminderOn: z.boolean(),
 });
 

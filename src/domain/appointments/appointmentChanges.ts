@@ -32,7 +32,7 @@ function getEventDates(appointment: Appointment): Pick<TimelineEvent, 'date' | '
   return { date: appointment.at, localDate: getAppointmentDate(appointment) };
 }
 
-/** An appointment entered for an earlier day is history, so its status starts as `done`. */
+/** An appointment dated before today is created with the status `done`. */
 export function planAppointmentCreation(
   fields: NewAppointment,
   context: ChangeContext
@@ -56,7 +56,7 @@ export function planAppointmentCreation(
 }
 
 /**
- * Applies `fields` and keeps the title and date of the appointment's event in step. Moving `at`
+ * Applies `fields` and synchronises the title and date of the appointment's event. Moving `at`
  * to the future makes the appointment `planned` again.
  */
 export function planAppointmentUpdate(

@@ -41,7 +41,7 @@ export const outcomeFormSchema = z.object({ outcome: createTextSchema(NOTE_MAX_L
 export type QuestionsFormValues = z.input<typeof questionsFormSchema>;
 export type AppointmentFormValues = z.input<typeof appointmentFormSchema>;
 
-/** Empty `questions` give one blank field, ready for typing. */
+/** Empty `questions` give one blank field. */
 export function getQuestionsFormValues(questions: readonly string[]): QuestionsFormValues {
   return { questions: questions.length > 0 ? questions.map(text => ({ text })) : [{ text: '' }] };
 }

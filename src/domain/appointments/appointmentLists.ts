@@ -11,7 +11,7 @@ interface AppointmentLists {
   past: Appointment[];
 }
 
-function sortByTime(appointments: readonly Appointment[]): Appointment[] {
+function sortAppointmentsByTime(appointments: readonly Appointment[]): Appointment[] {
   return [...appointments].sort((left, right) => compareStrings(left.at, right.at));
 }
 
@@ -23,7 +23,7 @@ export function partitionAppointments(
   appointments: readonly Appointment[],
   now: Instant
 ): AppointmentLists {
-  const sortedAppointments = sortByTime(appointments);
+  const sortedAppointments = sortAppointmentsByTime(appointments);
   return {
     upcoming: sortedAppointments.filter(appointment => isAppointmentUpcoming(appointment, now)),
     past: sortedAppointments
@@ -48,7 +48,7 @@ export function findPreviousAppointment(
   appointments: readonly Appointment[],
   date: LocalDate
 ): Appointment | undefined {
-  return sortByTime(appointments)
+  return sortAppointmentsByTime(appointments)
     .reverse()
     .find(
       appointment => appointment.status !== 'cancelled' && getAppointmentDate(appointment) < date

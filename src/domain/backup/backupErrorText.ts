@@ -101,7 +101,7 @@ function describeProblem(issue: z.core.$ZodIssue): string {
   }
 }
 
-/** Says in her words why a picked file cannot be restored. */
+/** Returns the user-facing message for an `error` from reading a backup file. */
 export function describeBackupError(error: unknown, formatter: DateFormatter): string {
   if (!(error instanceof BackupError)) {
     return 'This file could not be opened. Save it to this phone and try again.';

@@ -8,7 +8,7 @@ import type { TimelineEvent } from '../timeline/timelineEvent';
 
 import { pickLaterRecord, type JoinRule } from './mergeCollection';
 
-function orderByUpdate<Item extends BaseRecord>(first: Item, second: Item) {
+function sortPairByUpdatedAt<Item extends BaseRecord>(first: Item, second: Item) {
   const later = pickLaterRecord(first, second);
   return { earlier: later === first ? second : first, later };
 }
@@ -24,7 +24,7 @@ function joinTexts(firstText: string, secondText: string): string {
   return joinParts([firstText, ...newParagraphs], '\n\n');
 }
 
-/** `unspecified` comes only from imports, so it never replaces her answer. */
+/** `unspecified` comes only from imports, so it never replaces an answered flow. */
 function joinFlows(earlier: Flow, later: Flow): Flow {
   if (earlier === 'na') return later;
   return later === 'na' || later === 'unspecified' ? earlier : later;
@@ -44,7 +44,7 @@ function joinSymptoms(earlier: readonly Symptom[], later: readonly Symptom[]): S
 export const CHECK_IN_JOIN_RULE: JoinRule<CheckIn> = {
   getNaturalKey: checkIn => (checkIn.type === 'daily' ? checkIn.date : null),
   joinRecords(first, second) {
-    const { earlier, later } = orderByUpdate(first, second);
+    const { earlier, later } = sortPairByUpdatedAt(first, second);
     return {
       ...first,
       updatedAt: later.updatedAt,
@@ -63,7 +63,7 @@ export const CHECK_IN_JOIN_RULE: JoinRule<CheckIn> = {
   },
 };
 
-/** One log per scheduled dose: her own answer beats a missed log. */
+/** One log per scheduled dose: a taken or skipped log takes precedence over a missed one. */
 export const DOSE_LOG_JOIN_RULE: JoinRule<DoseLog> = {
   getNaturalKey: log => (log.scheduledAt === null ? null : getDoseKey(log)),
   joinRecords(first, second) {
@@ -84,7 +84,7 @@ export const EVENT_JOIN_RULE: JoinRule<TimelineEvent> = {
     return kind === 'checkin' && refId !== null ? `checkin ${refId}` : null;
   },
   joinRecords(first, second) {
-    const { earlier, later } = orderByUpdate(first, second);
+    const { earlier, later } = sortPairByUpdatedAt(first, second);
     return {
       ...later,
       id: first.id,

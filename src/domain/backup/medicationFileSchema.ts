@@ -10,7 +10,7 @@ import {
 } from '../medications/medication';
 import { toLocalDate, type Instant, type LocalDate } from '../time/localDate';
 
-/** `problem` completes the sentence that she reads, after the name of the field. */
+/** `problem` follows `fieldName` in the user-facing error message. */
 function toIssueOptions(fieldName: string, problem: string) {
   return { path: [fieldName], params: { problem } };
 }
@@ -56,7 +56,7 @@ const regimenFileSchema = regimenSchema
 function addDefaultRegimens(value: unknown, exportDate: LocalDate): unknown {
   if (!isJsonObject(value)) return value;
   const { status, endDate } = value;
-  // She stopped before this planned end, so the real end is unknown; see `inferStopDate`.
+  // The stop preceded the planned `endDate`, so its date is unknown; see `inferStopDate`.
   const isStoppedEarly =
     status === 'stopped' && typeof endDate === 'string' && endDate > exportDate;
   return { regimens: [{ ...value, endDate: isStoppedEarly ? null : endDate }], ...value };

@@ -32,7 +32,7 @@ interface ChangeCounts {
 
 export interface RestoreOutcome extends ChangeCounts {
   collections: RecordCollections;
-  /** The medications that would become active, and so start to remind her. */
+  /** The medications that would become active, which schedules their reminders. */
   activatedMedicationNames: string[];
 }
 

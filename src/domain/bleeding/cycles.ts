@@ -9,7 +9,7 @@ import {
   type Pregnancy,
 } from './pregnancies';
 
-/** A longer interval is a break in her records or in her periods. */
+/** A longer interval is a gap in the records or in menstruation. */
 const MAX_CYCLE_DAYS = 365;
 
 /** The interval from the first day of one episode to the first day of the next. */

@@ -57,7 +57,7 @@ function listMonthStartDates({ fromDate, toDate }: DateRange): LocalDate[] {
   return dates.filter(date => date >= fromDate);
 }
 
-function sampleEvenly(dates: readonly LocalDate[]): LocalDate[] {
+function sampleTickDates(dates: readonly LocalDate[]): LocalDate[] {
   const stride = Math.ceil(dates.length / MAX_DATE_TICKS);
   const offset = Math.floor((stride - 1) / 2);
   return dates.filter((_, index) => index % stride === offset);
@@ -70,12 +70,12 @@ export function listDateTicks(
 ): { date: LocalDate; label: string }[] {
   const dayCount = countDaysBetween(range.fromDate, range.toDate) + 1;
   if (dayCount <= MAX_DAYS_WITH_DAY_TICKS) {
-    return sampleEvenly(listDates(range.fromDate, range.toDate)).map(date => ({
+    return sampleTickDates(listDates(range.fromDate, range.toDate)).map(date => ({
       date,
       label: formatter.formatDayAndMonth(date),
     }));
   }
-  return sampleEvenly(listMonthStartDates(range)).map(date => ({
+  return sampleTickDates(listMonthStartDates(range)).map(date => ({
     date,
     label:
       dayCount <= MAX_DAYS_WITHOUT_YEAR

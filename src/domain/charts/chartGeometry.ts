@@ -43,7 +43,7 @@ export interface ChartGeometry {
   linePath: string;
   valueTicks: { y: number; label: string }[];
   dateTicks: { x: number; label: string }[];
-  /** `x` is the date's position; `labelX` is moved clear of neighbouring letters. */
+  /** `x` is the date's position; `labelX` is offset so that adjacent letters do not overlap. */
   markers: { date: LocalDate; letter: string; x: number; labelX: number }[];
   /** One bar for each run of consecutive bleeding days. */
   bleedingBars: { x: number; width: number }[];

@@ -21,7 +21,7 @@ export interface DailyValue {
 /** The value of one day, or the mean of one week. */
 export interface ChartPoint extends DateRange {
   value: number;
-  /** The number of logged days that `value` rests on. */
+  /** The number of logged days from which `value` is calculated. */
   dayCount: number;
 }
 

@@ -45,7 +45,7 @@ function listCheckInEvents(records: RecordCollections, checkIn: CheckIn): Timeli
     .filter(event => event.refId === checkIn.id);
 }
 
-/** Inserts a check-in with its event, or updates `existingCheckIn` and keeps its event's date in step. */
+/** Inserts a check-in with its event, or updates `existingCheckIn` and the date of its event. */
 export function planCheckInSave(
   records: RecordCollections,
   existingCheckIn: CheckIn | undefined,

@@ -15,7 +15,7 @@ import { requireDoseAmount } from './parseDoseAmount';
 import { listDosesOnDate } from './schedule';
 import { findDoseLog } from './unansweredDoses';
 
-/** A scheduled dose keeps its `date` and `time`; an as-needed dose moves to when she took it. */
+/** A scheduled dose keeps its `date` and `time`; an as-needed dose moves to the time taken. */
 function getCorrectedFields(dose: DoseDraft, values: DoseValues, now: Date): Partial<DoseDraft> {
   const { status } = values;
   if (status !== 'taken') {
@@ -76,7 +76,7 @@ function createAsNeededDraft(medication: Medication, date: LocalDate, now: Insta
   };
 }
 
-/** Lists the doses that she can add on `date`: the unanswered ones, then an unscheduled one. */
+/** Lists the doses that can be added on `date`: the unanswered ones, then an unscheduled one. */
 export function listDoseDrafts(
   doseLogs: RecordCollections['doseLogs'],
   medication: Medication,

@@ -17,7 +17,7 @@ const doseFieldsSchema = z.object({
 
 export type DoseValues = z.infer<typeof doseFieldsSchema>;
 
-/** A stored log, or one that she is about to add. */
+/** A stored log, or one that is not yet inserted. */
 export type DoseDraft = Omit<DoseLog, 'id' | 'updatedAt'>;
 
 /** A dose that was not taken offers its scheduled time as the time taken. */

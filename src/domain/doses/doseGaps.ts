@@ -9,7 +9,7 @@ export interface DoseGap {
   nextDoseDate: LocalDate;
 }
 
-/** Keeps a dose that is months or years away, such as a coil replacement, off Today. */
+/** Excludes from Today a dose that is months or years ahead, such as a coil replacement. */
 const LOOKAHEAD_DAY_COUNT = 28;
 
 /** Lists the active medications that have no dose on `today` and one within the lookahead. */

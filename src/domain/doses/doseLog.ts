@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { baseRecordSchema, idSchema } from '../records/baseRecord';
 import { instantSchema, localDateSchema, localTimeSchema } from '../time/timeSchemas';
 
-/** An as-needed dose has a null `scheduledAt`; its `date` and `time` are when she took it. */
+/** An as-needed dose has a null `scheduledAt`; its `date` and `time` are when it was taken. */
 export const doseLogSchema = baseRecordSchema.extend({
   medicationId: idSchema,
   date: localDateSchema,
@@ -29,7 +29,7 @@ export function indexScheduledLogs(doseLogs: readonly DoseLog[]): Map<string, Do
   );
 }
 
-/** A missed log is written by the app, so the dose still accepts her own answer. */
+/** The app writes missed logs, so the user can still answer a missed dose. */
 export function isDoseAnswered(log: DoseLog | undefined): boolean {
   return log !== undefined && log.status !== 'missed';
 }

@@ -28,7 +28,7 @@ export function createDoseLog(
   return { id: createId(), updatedAt: actionAt, ...dose, actionAt, status };
 }
 
-/** Records `status` for each dose of `slot` that she has not answered yet. Idempotent. */
+/** Records `status` for each unanswered dose of `slot`. Idempotent. */
 export function planDoseAnswers(
   records: DoseRecords,
   slot: DoseSlot,

@@ -78,7 +78,7 @@ export function planMissedDoseScan(
 }
 
 /**
- * Removes her answer from `log`. No later scan revisits a dose at or before `cutoffAt`, so such a
+ * Removes the answer from `log`. No later scan revisits a dose at or before `cutoffAt`, so such a
  * dose returns to missed instead of leaving the adherence figures.
  */
 export function planAnswerRemoval(

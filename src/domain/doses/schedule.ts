@@ -43,7 +43,7 @@ export function isDoseDay(regimen: Regimen, date: LocalDate): boolean {
   }
 }
 
-/** An override for both weekday and time beats one for the weekday, which beats one for the time. */
+/** Overrides apply in this order of precedence: weekday and time, weekday only, time only. */
 export function getDoseAmount(regimen: Regimen, date: LocalDate, time: LocalTime): number {
   if (regimen.amountOverrides.length === 0) return regimen.doseAmount;
   const findAmount = (overrideWeekday: number | null, overrideTime: LocalTime | null) =>

@@ -13,7 +13,7 @@ function hasDoses({ scheduleType, times, weekdays }: Regimen): boolean {
   );
 }
 
-/** Yields the doses from `fromDate` in order. Endless while the last regimen has no end date. */
+/** Yields the doses from `fromDate` in order. Infinite while the last regimen has no end date. */
 function* iterateDoses(regimens: readonly Regimen[], fromDate: LocalDate): Generator<RegimenDose> {
   for (const regimen of regimens.filter(hasDoses)) {
     let date = regimen.startDate > fromDate ? regimen.startDate : fromDate;

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Instant } from '../time/localDate';
 
-/** The app store's answer. */
+/** The subscription state that the app store reports. */
 export interface Entitlement {
   pro: boolean;
   /** The end of the last paid period, or null when there is none. */
@@ -10,7 +10,7 @@ export interface Entitlement {
 }
 
 export interface CachedEntitlement extends Entitlement {
-  /** Null until the app store has answered once. */
+  /** Null until the first successful check. */
   checkedAt: Instant | null;
 }
 

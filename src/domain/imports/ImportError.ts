@@ -15,7 +15,7 @@ export class ImportError extends Error {
   constructor(
     readonly code: ImportErrorCode,
     message: string,
-    /** The date or row number that the screen quotes, so that she can find it in the file. */
+    /** The date or row number that the user-facing message quotes. */
     readonly excerpt = ''
   ) {
     super(message);

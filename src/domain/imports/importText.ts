@@ -112,7 +112,7 @@ function getErrorTexts(excerpt: string): Record<ImportErrorCode, Explanation> {
   };
 }
 
-/** Names the cause of a failed read, and what she can do about it. */
+/** Returns the user-facing cause and remedy of a read `error`. */
 export function describeReadError(error: unknown): Explanation {
   if (error instanceof ImportError) return getErrorTexts(error.excerpt)[error.code];
   return {

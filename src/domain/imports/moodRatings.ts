@@ -3,7 +3,7 @@ import { calculateMean } from '@/utils/statistics';
 
 import type { ParsedImport } from './parsedImport';
 
-/** The rating from 1 to 5 that she gave each custom mood; null or absent leaves the mood out. */
+/** Maps a custom mood label to a rating from 1 to 5. A null or absent rating omits the mood. */
 export type MoodRatings = ReadonlyMap<string, number | null>;
 
 export interface CustomMood {
@@ -19,7 +19,7 @@ const DAYLIO_DEFAULT_RATINGS: MoodRatings = new Map([
   ['rad', 5],
 ]);
 
-/** Lists the moods that need her rating, most used first. */
+/** Lists the moods without a default rating, most frequent first. */
 export function listCustomMoods({ days }: ParsedImport): CustomMood[] {
   const labels = days.flatMap(day => day.moodLabels);
   const customLabels = labels.filter(label => !DAYLIO_DEFAULT_RATINGS.has(label));

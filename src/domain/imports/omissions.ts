@@ -23,7 +23,7 @@ export interface OmissionLog {
 export const MAX_EXAMPLE_COUNT = 6;
 const MAX_EXAMPLE_LENGTH = 40;
 
-/** Counts what an import leaves out, in memory that does not grow with the file. */
+/** Counts omitted entries by reason, in constant memory. */
 export function createOmissionLog(): OmissionLog {
   const omissionsByReason = new Map<OmissionReason, Omission>();
   return {

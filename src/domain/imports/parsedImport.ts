@@ -8,7 +8,7 @@ import { createOmissionLog, type Omission, type OmissionLog } from './omissions'
 
 export type ImportFormat = 'apple_health' | 'clue' | 'daylio' | 'drip' | 'flo';
 
-/** Everything that a file says about one day and that a daily check-in can hold. */
+/** The parsed values of one date that map to a daily check-in. */
 export interface ImportedDay {
   date: LocalDate;
   flow: Flow;

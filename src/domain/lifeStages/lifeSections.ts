@@ -8,7 +8,7 @@ import type { DateSpan } from './medicationCourses';
 import type { Milestone } from './milestones';
 
 export interface LifeSection {
-  /** Null for the time before her first stage. A stage's `endDate` is the next one's start. */
+  /** Null for the time before the first stage. A stage's `endDate` is the next one's start. */
   stage: (LifeStage & DateSpan) | null;
   title: string;
   milestones: readonly Milestone[];

@@ -20,13 +20,13 @@ export type LifeStageName = (typeof LIFE_STAGE_NAMES)[number];
 /** A stage lasts from `startDate` until the next one starts. */
 export interface LifeStage {
   eventId: string;
-  /** One of `LIFE_STAGE_NAMES`, or her own name. */
+  /** One of `LIFE_STAGE_NAMES`, or a custom name. */
   name: string;
   startDate: LocalDate;
   datePrecision: DatePrecision;
 }
 
-/** Lists her life stages, oldest first. */
+/** Lists the life stages, oldest first. */
 export const listLifeStages = createMonthlyQuery<TimelineEvent, LifeStage>(events =>
   events
     .filter(event => event.startsLifeStage)
@@ -43,10 +43,10 @@ export function getLifeStageOnDate(
   return stages.filter(stage => stage.startDate <= date).pop();
 }
 
-/** An approximate date, with the stage that she chose for it, if any. */
+/** An approximate date, with an optional explicit `lifeStage`. */
 export type StagedDate = Pick<TimelineEvent, 'localDate' | 'datePrecision' | 'lifeStage'>;
 
-/** The stage that she chose for `event` takes precedence over the stage of its date. */
+/** `event.lifeStage` takes precedence over the stage on `event.localDate`. */
 export function getEventStageName(
   stages: readonly LifeStage[],
   event: StagedDate
@@ -69,7 +69,7 @@ export function findContainingStage(
   return namedStage ?? getLifeStageOnDate(stages, fromDate);
 }
 
-/** Lists the standard names, then her own, including an unsaved `selectedName`. */
+/** Lists the standard names, then the custom ones, including an unsaved `selectedName`. */
 export function listLifeStageNames(
   stages: readonly LifeStage[],
   selectedName: string | null

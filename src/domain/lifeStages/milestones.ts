@@ -23,28 +23,28 @@ export interface Milestone extends StagedDate {
   priority: number;
 }
 
-/** A note dated by month or year was remembered long afterwards, so it is likely to matter. */
+/** A note dated by month or year is retrospective, so it ranks above a note dated by day. */
 const PRIORITIES = { flaggedNote: 4, approximateNote: 3, course: 2, flaggedEntry: 1, note: 0 };
 
-function isWrittenNote(event: TimelineEvent): boolean {
+function isStandaloneNote(event: TimelineEvent): boolean {
   return event.kind === 'note' && event.refId === null;
 }
 
 function getEventPriority(event: TimelineEvent): number {
-  if (!isWrittenNote(event)) return PRIORITIES.flaggedEntry;
+  if (!isStandaloneNote(event)) return PRIORITIES.flaggedEntry;
   if (event.flagged) return PRIORITIES.flaggedNote;
   return event.datePrecision === 'day' ? PRIORITIES.note : PRIORITIES.approximateNote;
 }
 
 const listMilestoneEvents = createMonthlyQuery<TimelineEvent, TimelineEvent>(events =>
   events
-    .filter(event => !event.startsLifeStage && (event.flagged || isWrittenNote(event)))
+    .filter(event => !event.startsLifeStage && (event.flagged || isStandaloneNote(event)))
     .sort(compareEvents)
 );
 
-/** A title such as "Daily check-in" says little alone, so it is followed by the first line. */
+/** A title such as "Daily check-in" is generic, so the entry's first line is appended. */
 function getMilestoneTitle(event: TimelineEvent, sources: EntrySources): string {
-  if (isWrittenNote(event)) return event.title;
+  if (isStandaloneNote(event)) return event.title;
   const { title, lines } = resolveTimelineEntry(event, sources);
   return joinParts([title, lines[0]], ': ');
 }
@@ -85,7 +85,7 @@ function listCourseMilestones(
   });
 }
 
-/** Lists the milestones newest first. A course stands for the event that starts it. */
+/** Lists the milestones newest first. A course replaces the event that starts it. */
 export function listMilestones(
   events: RecordCollections['events'],
   sources: EntrySources

@@ -12,7 +12,7 @@ export const LAB_TYPE_PREFIX = 'lab:';
 
 export type MeasurementKind = 'weight' | 'bloodPressure' | 'lab';
 
-/** One typed reading. */
+/** One manually entered reading. */
 export interface Measurement {
   /** The id that the timeline event refers to; for blood pressure, that of the systolic sample. */
   sampleId: string;
@@ -35,7 +35,7 @@ export function parseSampleType(type: string): Pick<Measurement, 'kind' | 'name'
   return { kind: 'lab', name };
 }
 
-/** Reads the typed measurements in `samples`, oldest first. Imported samples are ignored. */
+/** Reads the manual measurements in `samples`, oldest first. Imported samples are ignored. */
 export function toMeasurements(samples: readonly HealthSample[]): Measurement[] {
   const manualSamples = samples.filter(isManualSample);
   const diastolicSamplesByStart = groupBy(
@@ -64,7 +64,7 @@ export function toMeasurements(samples: readonly HealthSample[]): Measurement[] 
     .sort((left, right) => compareStrings(left.date + left.start, right.date + right.start));
 }
 
-/** Lists every typed measurement, oldest first. */
+/** Lists every manual measurement, oldest first. */
 export const listMeasurements = createMonthlyQuery(toMeasurements);
 
 type Reading = Pick<Measurement, 'value' | 'diastolicValue' | 'unit'>;

@@ -3,7 +3,7 @@ import type { LocalDate } from '../time/localDate';
 
 import type { Measurement, MeasurementKind } from './measurement';
 
-/** The inputs of every kind, so that switching `kind` keeps what she has typed. */
+/** The inputs of every kind, so that switching `kind` keeps the entered values. */
 export interface MeasurementFormValues {
   kind: MeasurementKind;
   date: LocalDate;

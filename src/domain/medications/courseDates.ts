@@ -5,7 +5,7 @@ import { getYear, type ApproximateDate } from '../timeline/approximateDate';
 import type { Medication } from './medication';
 import { getFirstRegimen } from './regimens';
 
-/** Returns a start, change or end date of `medication` at the precision that she entered. */
+/** Returns a start, change or end date of `medication` at its entered precision. */
 export function toCourseDate(medication: Medication, date: LocalDate): ApproximateDate {
   const isYearStart = date.endsWith('-01-01') && date === getFirstRegimen(medication).startDate;
   const isYearEnd =

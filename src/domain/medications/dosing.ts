@@ -4,7 +4,7 @@ import { countDaysBetween, type LocalDate, type LocalTime } from '../time/localD
 
 import type { AmountOverride, Regimen } from './medication';
 
-/** The part of a regimen that says how much and when, without the dates it is in force. */
+/** The amounts and schedule of a regimen, without `startDate` and `endDate`. */
 export type Dosing = Omit<Regimen, 'startDate' | 'endDate'>;
 
 /** One tablet every day at 08:00 from `startDate`. */

@@ -94,7 +94,7 @@ function planDayUpdates(
     if (log.status === 'missed' && !newRegimen.times.includes(time)) return toDelete(log);
     if (isRecent && time !== log.time) {
       const scheduledAt = combineDateAndTime(log.date, time).toISOString();
-      // She never answered a missed dose, so it is due again if its new time is still ahead.
+      // A missed dose is unanswered, so it is due again if its new time is after `now`.
       const isDueAgain = log.status === 'missed' && scheduledAt > now.toISOString();
       return isDueAgain ? toDelete(log) : toUpdate(log, { amount, time, scheduledAt }, now);
     }

@@ -21,7 +21,7 @@ import { planMedicationUpdate, type MedicationContext } from './medicationUpdate
 import { removeRegimen, setEndDate } from './regimenOperations';
 import { getLastRegimen, getRegimenOnDate, hasEndedBefore, hasSchedule } from './regimens';
 
-/** A change applies from today, or from tomorrow once she has answered one of today's doses. */
+/** A change applies from today, or from tomorrow once a dose of `today` is answered. */
 export function getDefaultEffectiveDate(
   doseLogs: RecordCollections['doseLogs'],
   medication: Medication,
@@ -102,10 +102,10 @@ export function planRegimenSave(
 ): RecordChanges {
   const { medication, mode } = target;
   const regimens = buildEditedRegimens(values, target);
-  const gainsSchedule = hasSchedule(regimens) && !hasSchedule(medication.regimens);
+  const isScheduleAdded = hasSchedule(regimens) && !hasSchedule(medication.regimens);
   const fields = {
     ...getRegimenFields(medication, regimens, context.now),
-    remindersOn: medication.remindersOn || gainsSchedule,
+    remindersOn: medication.remindersOn || isScheduleAdded,
   };
   if (mode !== 'resume') return planMedicationUpdate(records, medication, fields, context);
 
@@ -122,9 +122,9 @@ export function planRegimenRemoval(
   context: MedicationContext
 ): RecordChanges {
   const regimens = removeRegimen(medication.regimens, medication.regimens.indexOf(regimen));
-  const keepsFinalStop =
+  const isEndUnchanged =
     getLastRegimen({ ...medication, regimens }).endDate === getLastRegimen(medication).endDate;
-  const stopReason = keepsFinalStop ? medication.stopReason : '';
+  const stopReason = isEndUnchanged ? medication.stopReason : '';
   return planMedicationUpdate(records, medication, { regimens, stopReason }, context);
 }
 

@@ -61,7 +61,7 @@ function isEventOfChange(event: TimelineEvent, { date, kind }: RegimenChange): b
   return (isStop ? toDate : fromDate) === date && event.body.startsWith('Stopped') === isStop;
 }
 
-/** A resume on the next day at another amount reads as a dose change, but her reason must stay. */
+/** A next-day resume at another amount derives as a dose change; the stop reason must be kept. */
 function isPastStopWithReason(event: TimelineEvent, medication: Medication, now: Date): boolean {
   return (
     event.body.startsWith('Stopped: ') &&
@@ -121,14 +121,14 @@ export function planMedicationEvents(
     // After a resume, the event is the only record of the reason for the earlier stop.
     const isEarlierStop =
       newChange?.kind === 'stopped' && newChange !== newChanges[newChanges.length - 1];
-    const isReworded = newChange && newChange.description !== oldChange.description;
-    const body = isReworded && !isEarlierStop ? newChange.description : event.body;
+    const isDescriptionChanged = newChange && newChange.description !== oldChange.description;
+    const body = isDescriptionChanged && !isEarlierStop ? newChange.description : event.body;
     const { localDate, datePrecision } = newChange ? toCourseDate(after, newChange.date) : event;
-    const isRedated = localDate !== event.localDate || datePrecision !== event.datePrecision;
-    const date = isRedated ? getEventInstant(localDate, now) : event.date;
+    const isDateChanged = localDate !== event.localDate || datePrecision !== event.datePrecision;
+    const date = isDateChanged ? getEventInstant(localDate, now) : event.date;
     // A restored event can have a title of its own.
     const title = event.title === before?.name ? after.name : event.title;
-    if (title !== event.title || body !== event.body || isRedated) {
+    if (title !== event.title || body !== event.body || isDateChanged) {
       eventChanges.push(toUpdate(event, { title, body, localDate, datePrecision, date }, now));
     }
   }

@@ -7,7 +7,7 @@ import { areAdjacent, hasEndedBefore } from './regimens';
 // Every function here takes and returns regimens that are ordered and do not overlap.
 
 /** Joins adjacent regimens that both have `dosing`. */
-function mergeAdjacent(regimens: readonly Regimen[], dosing: Dosing): Regimen[] {
+function mergeAdjacentRegimens(regimens: readonly Regimen[], dosing: Dosing): Regimen[] {
   const merged: Regimen[] = [];
   for (const regimen of regimens) {
     const previous = merged[merged.length - 1];
@@ -45,7 +45,7 @@ export function applyDosing(
       { ...dosing, startDate: fromDate, endDate },
     ];
   });
-  return mergeAdjacent(splitRegimens, dosing);
+  return mergeAdjacentRegimens(splitRegimens, dosing);
 }
 
 /**
@@ -98,7 +98,7 @@ export function replaceRegimen(
   const original = regimens[index];
   return original && haveSameDosing(original, replacement)
     ? replacedRegimens
-    : mergeAdjacent(replacedRegimens, replacement);
+    : mergeAdjacentRegimens(replacedRegimens, replacement);
 }
 
 /** Removes the regimen at `index`, unless it is the first. An adjacent predecessor takes its days. */

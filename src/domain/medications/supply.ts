@@ -10,7 +10,7 @@ import { isCountableUnit } from './regimenText';
 const FORECAST_DAYS = 366;
 const LOW_SUPPLY_DAYS = 7;
 const LOW_AS_NEEDED_DOSE_COUNT = 3;
-/** A log is dated by its scheduled day, which can be this long before she took the dose. */
+/** A log is dated by its scheduled day, which can be this many days before its `actionAt`. */
 const LATE_DOSE_DAYS = 31;
 
 export interface Supply {
@@ -26,7 +26,7 @@ export function roundQuantity(quantity: number): number {
   return Number(quantity.toFixed(6));
 }
 
-/** She counts tablets or patches directly, and a unit such as mg in doses of `size`. */
+/** Tablets or patches are counted directly, and a unit such as mg in doses of `size`. */
 export function getSupplyUnit({ doseUnit, doseAmount }: Regimen): { name: string; size: number } {
   return isCountableUnit(doseUnit) || doseUnit === 'ml'
     ? { name: doseUnit, size: 1 }
@@ -43,10 +43,10 @@ export function convertSupplyCount(
   const countDate = toLocalDate(new Date(supplyCount.countedAt));
   const oldRegimen = getNearestRegimen(before, countDate);
   const newRegimen = getNearestRegimen(after, countDate);
-  const isCountedTheSame =
+  const isUnitCompatible =
     oldRegimen.doseUnit === newRegimen.doseUnit ||
     (isCountableUnit(oldRegimen.doseUnit) && isCountableUnit(newRegimen.doseUnit));
-  if (isCountedTheSame) return supplyCount;
+  if (isUnitCompatible) return supplyCount;
   const doseCount = supplyCount.quantity / oldRegimen.doseAmount;
   return { ...supplyCount, quantity: roundQuantity(doseCount * newRegimen.doseAmount) };
 }

@@ -15,7 +15,7 @@ export function needsAppointmentReminder(appointment: Appointment, now: Instant)
   return appointment.reminderOn && appointment.status === 'planned' && appointment.at > now;
 }
 
-/** Plans a reminder on the day before each upcoming appointment that asks for one. */
+/** Plans a reminder on the day before each upcoming appointment with `reminderOn`. */
 export function planAppointmentReminders(
   appointments: readonly Appointment[],
   now: Instant

@@ -10,7 +10,7 @@ const EXPERIMENT_REMINDER_TIME = '19:00';
 
 type ExperimentRecords = Pick<RecordCollections, 'experiments' | 'medications' | 'checkIns'>;
 
-/** Lists the running experiments, without those that rate a medication she has deleted. */
+/** Lists the running experiments, without those whose rated medication is deleted. */
 export function listPromptedExperiments(
   records: ExperimentRecords,
   today: LocalDate

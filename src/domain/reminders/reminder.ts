@@ -13,7 +13,7 @@ export const MAX_PENDING_REMINDERS = 60;
 /** How long after its time an inexact Android alarm may still arrive. */
 export const MAX_DELIVERY_DELAY_HOURS = 2;
 
-/** A reminder travels in its notification's payload, so it is validated on the way back. */
+/** A reminder is serialised into its notification's payload, and validated when it is parsed. */
 export const reminderSchema = z.object({
   id: idSchema,
   kind: z.enum(['dose', 'snooze', 'checkIn', 'appointment', 'experiment', 'openApp', 'test']),

@@ -29,7 +29,7 @@ export interface ReminderSources
   isPro: boolean;
 }
 
-/** Whether she has turned on any reminder that is still to come. Cheaper than planning them. */
+/** Whether any reminder after `now` is enabled. Cheaper than `planReminders`. */
 export function hasRemindersOn(sources: ReminderSources, now: Instant): boolean {
   if (!sources.remindersEnabled) return false;
   const today = toLocalDate(new Date(now));
@@ -51,7 +51,7 @@ function listCandidates(sources: ReminderSources, now: Date): Reminder[] {
     toDate: addLocalDays(today, PLANNING_HORIZON_DAYS),
   });
   return [
-    // One reminder beyond the limit shows that the plan is cut off.
+    // One reminder beyond the limit shows that the plan is truncated.
     ...planDoseReminders({ medications, doseLogs, now }, MAX_PENDING_REMINDERS + 1).map(toReminder),
     ...planSnoozeReminders(sources.snoozes, sources),
     ...planCheckInReminders(sources.checkInReminderTime, checkIns, now),
@@ -63,7 +63,7 @@ function listCandidates(sources: ReminderSources, now: Date): Reminder[] {
 
 /**
  * Plans at most `limit` reminders of all kinds, soonest first. When more are due, the last one asks
- * her to open the app, at the time of the first reminder that was left out.
+ * the user to open the app, at the time of the first reminder that was left out.
  */
 export function planReminders(
   sources: ReminderSources,
@@ -72,11 +72,11 @@ export function planReminders(
 ): Reminder[] {
   if (!sources.remindersEnabled) return [];
   const candidates = sortByFireAt(listCandidates(sources, now));
-  const isCutOff = candidates.length > limit;
+  const isTruncated = candidates.length > limit;
   return candidates
     .slice(0, limit)
     .map((reminder, index) =>
-      isCutOff && index === limit - 1
+      isTruncated && index === limit - 1
         ? createStandaloneReminder('openApp', reminder.fireAt)
         : reminder
     );

@@ -79,7 +79,7 @@ export function renderReportHtml(
     </html>`.source;
 }
 
-/** The name holds none of her text, because other apps display and index file names. */
+/** The name contains no user text, because other apps display and index file names. */
 export function getReportFileName({ range }: Summary): string {
   return `Health-summary-${range.toDate}.pdf`;
 }

@@ -5,7 +5,7 @@ import { baseRecordSchema } from '../records/baseRecord';
 import { instantSchema, localDateSchema } from '../time/timeSchemas';
 
 export const healthSampleSchema = baseRecordSchema.extend({
-  /** `<type>:<localDate>` for an imported daily value; `manual:<id>` for one that she typed. */
+  /** `<type>:<localDate>` for an imported daily value; `manual:<id>` for a manual one. */
   sourceId: z.string().min(1),
   type: z.string().min(1),
   value: z.number(),

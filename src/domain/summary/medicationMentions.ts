@@ -26,10 +26,10 @@ function createTermPattern(term: string): RegExp {
 }
 
 /**
- * Creates a test for text that contains one of `excludedNames` or an alias of one. A name in
+ * Creates a predicate for text that contains one of `excludedNames` or an alias of one. A name in
  * `includedNames` is no match: excluding "Estradiol" keeps text about "Estradiol gel".
  */
-export function createMentionTest(
+export function createMentionMatcher(
   excludedNames: readonly string[],
   includedNames: readonly string[]
 ): (text: string) => boolean {
@@ -39,7 +39,7 @@ export function createMentionTest(
     .filter(alias => !includedBaseNames.includes(alias));
   const terms = new Set([...excludedNames.map(getBaseName), ...aliases]);
 
-  const tests = [...terms].map(term => {
+  const matchers = [...terms].map(term => {
     const pattern = createTermPattern(term);
     const longerNames = includedNames
       .map(normalizeText)
@@ -49,5 +49,5 @@ export function createMentionTest(
         longerNames.reduce((rest, name) => rest.split(name).join(' '), normalizeText(text))
       );
   });
-  return text => tests.some(isMatch => isMatch(text));
+  return text => matchers.some(isMatch => isMatch(text));
 }

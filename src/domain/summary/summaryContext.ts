@@ -10,7 +10,7 @@ import { countDaysBetween, MINIMUM_DATE, type DateRange } from '../time/localDat
 import { listNamedChanges, type NamedChange } from '../trends/namedChanges';
 import { listSymptomHistories, type SymptomHistory } from '../trends/symptomHistories';
 
-import { createMentionTest } from './medicationMentions';
+import { createMentionMatcher } from './medicationMentions';
 import type { SectionKey, SummaryRequest } from './summary';
 
 export type SummarySources = Omit<RecordCollections, 'experiments'>;
@@ -55,7 +55,7 @@ export function createSummaryContext(
   const includedMedications = sources.medications.filter(
     ({ id }) => !excludedMedicationIds.includes(id)
   );
-  const mentionsExcludedMedication = createMentionTest(
+  const mentionsExcludedMedication = createMentionMatcher(
     listNames(sources.medications.filter(({ id }) => excludedMedicationIds.includes(id))),
     listNames(includedMedications)
   );

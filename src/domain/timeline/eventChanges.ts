@@ -36,7 +36,7 @@ export function planEventSave(
   return { events: [toUpdate(existingEvent, { ...fields, date }, context.now)] };
 }
 
-/** Deletes `event` and the imported samples of its day. Measurements that she typed remain. */
+/** Deletes `event` and the imported samples of its day. Manual measurements remain. */
 export function planImportedDayDeletion(
   sources: EntrySources,
   event: TimelineEvent,

@@ -9,7 +9,7 @@ import type { LocalDate } from '../time/localDate';
 import type { EntrySources } from './timelineEntry';
 import type { TimelineEvent } from './timelineEvent';
 
-/** What an event stands for, and therefore what Edit and Delete act on. */
+/** The record that an event represents, which is the target of Edit and Delete. */
 export type EventSubject =
   | { type: 'checkIn'; checkIn: CheckIn }
   | { type: 'medication'; medication: Medication }

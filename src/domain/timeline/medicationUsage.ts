@@ -29,7 +29,7 @@ function describeLogs(logs: readonly DoseLog[]): string {
   );
 }
 
-/** Describes what she was taking in `range`: the regimens in force and the doses recorded. */
+/** Describes the medications in use in `range`: the regimens in force and the doses recorded. */
 export function listMedicationUsages(
   { medications, doseLogs }: Pick<RecordCollections, 'medications' | 'doseLogs'>,
   range: DateRange,

@@ -14,7 +14,7 @@ export type EntrySources = Pick<
   'checkIns' | 'medications' | 'appointments' | 'samples'
 >;
 
-/** An event with the text that she reads, taken from the record that the event refers to. */
+/** An event with its display text, taken from the record that the event refers to. */
 export interface TimelineEntry {
   event: TimelineEvent;
   title: string;

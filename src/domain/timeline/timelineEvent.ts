@@ -19,7 +19,7 @@ export const timelineEventSchema = baseRecordSchema.extend({
   /** When true, `lifeStage` begins on `localDate` and lasts until the next such event. */
   startsLifeStage: z.boolean(),
   tags: z.array(z.string()),
-  /** The check-in, medication or appointment of that `kind`; on a note, a typed measurement. */
+  /** The check-in, medication or appointment of that `kind`; on a note, a manual measurement. */
   refId: idSchema.nullable(),
   flagged: z.boolean(),
 });

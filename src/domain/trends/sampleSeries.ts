@@ -81,7 +81,7 @@ export function listSignalSeries(samples: readonly HealthSample[]): TrendSeries[
     );
 }
 
-/** Builds one series per typed name and unit, and two for blood pressure. */
+/** Builds one series per measurement name and unit, and two for blood pressure. */
 export function listMeasurementSeries(samples: readonly HealthSample[]): TrendSeries[] {
   return groupIntoSeries(toMeasurements(samples)).flatMap(({ latest, measurements }) => {
     const readings = [...measurements].reverse();

@@ -7,6 +7,6 @@ export interface DialogRequest {
 }
 
 export interface Dialogs {
-  /** Resolves to the label of the chosen action, or null when she cancels. */
+  /** Resolves to the label of the chosen action, or null on cancellation. */
   showDialog: (request: DialogRequest) => Promise<string | null>;
 }

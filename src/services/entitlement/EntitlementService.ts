@@ -16,7 +16,7 @@ interface PurchaseResult extends Entitlement {
   purchaseStatus: PurchaseStatus;
 }
 
-/** Every method rejects when the app store is unreachable; `pro: false` is always its answer. */
+/** Every method rejects when the app store is unreachable; `pro: false` is never a fallback. */
 export interface EntitlementService {
   getOffers: () => Promise<Offer[]>;
   /** Shows the payment sheet, and resolves when it closes. */

@@ -2,7 +2,7 @@ import { FREE_ENTITLEMENT } from '@/domain/entitlement/entitlement';
 
 import type { EntitlementService } from './EntitlementService';
 
-/** Serves a build without a billing binding: it has no offers and never grants Pro. */
+/** The service of a build without a billing binding: it has no offers and never grants Pro. */
 export function createUnavailableEntitlementService(): EntitlementService {
   return {
     getOffers: () => Promise.resolve([]),

@@ -6,7 +6,7 @@ export interface ChunkReader {
 
 export const READ_CHUNK_BYTES = 256 * 1024;
 
-/** The app's temporary copy of a file that she picked. */
+/** The app's temporary copy of a file that the user picked. */
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -24,9 +24,9 @@ export interface OutgoingFile {
 }
 
 export interface FileService {
-  /** Resolves to null when she cancels. Rejects while another picker is open. */
+  /** Resolves to null on cancellation. Rejects while another picker is open. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Resolves when the share sheet closes, whether or not she kept the file. */
+  /** Resolves when the share sheet closes, whether or not the user saved the file. */
   shareFile: (file: OutgoingFile) => Promise<void>;
   /** Deletes cached exports, PDFs and picked copies; only those before `modifiedBefore` if given. */
   removeTemporaryFiles: (modifiedBefore?: Date) => void;

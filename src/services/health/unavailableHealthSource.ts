@@ -1,6 +1,6 @@
 import type { HealthSource } from './HealthSource';
 
-/** Serves a build without a health store binding, which hides Health import. */
+/** The source of a build without a health store binding, which hides Health import. */
 export function createUnavailableHealthSource(): HealthSource {
   return {
     isAvailable: () => Promise.resolve(false),

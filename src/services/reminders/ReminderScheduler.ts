@@ -7,7 +7,7 @@ export interface ReminderNotification extends NotificationText {
 }
 
 export interface NotificationAccess {
-  /** Also false before she has been asked. */
+  /** Also false before the first permission request. */
   isAuthorized: boolean;
   isChannelBlocked: boolean;
   canScheduleExactAlarms: boolean;

@@ -77,7 +77,7 @@ function buildNotification({ title, body }: NotificationText, hasActions: boolea
   }));
   return {
     title,
-    // On Android, notifee parses the text as HTML, and `body` can hold names that she typed.
+    // On Android, notifee parses the text as HTML, and `body` can contain user input.
     body: Platform.OS === 'android' ? body.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : body,
     android: {
       channelId: CHANNEL_ID,

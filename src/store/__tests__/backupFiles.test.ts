@@ -15,14 +15,14 @@ function buildPickedFile(bytes: Uint8Array, sizeBytes = bytes.length): PickedFil
 }
 
 describe('readBackupFile', () => {
-  it('refuses a file over 128 MB before reading it', async () => {
+  it('rejects a file over 128 MB before reading it', async () => {
     const file = buildPickedFile(new Uint8Array(), MAX_BACKUP_BYTES + 1);
 
     await expect(readBackupFile(file)).rejects.toMatchObject({ code: 'too_large' });
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
-  it.each(['utf16le', 'latin1'] as const)('refuses %s text', async encoding => {
+  it.each(['utf16le', 'latin1'] as const)('rejects %s text', async encoding => {
     const file = buildPickedFile(Buffer.from('{"note":"Nausée"}', encoding));
 
     await expect(readBackupFile(file)).rejects.toMatchObject({ code: 'not_utf8' });

@@ -92,7 +92,7 @@ describe.each(Object.entries(OPERATIONS))('a storage fault during %s', (_name, o
     }
   );
 
-  it('stores what is on screen once a retry follows a rejection at any call', async () => {
+  it('stores the in-memory state once a retry follows a rejection at any call', async () => {
     const { callCount } = await runOperation(operation);
 
     for (const fault of listFaults('reject', callCount)) {

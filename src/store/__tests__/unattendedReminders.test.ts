@@ -30,7 +30,7 @@ async function deliverFor30Days(services: FakeServices) {
 }
 
 describe('nine doses a day while the app is not opened for 30 days', () => {
-  it('keeps reminding within the limit where a delivery starts the app in the background', async () => {
+  it('keeps scheduling within the limit where a delivery starts the app in the background', async () => {
     const { services } = await scheduleNineDailyDoses();
 
     const { titles, maxPendingCount } = await deliverFor30Days(services);

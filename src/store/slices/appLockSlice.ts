@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface AppLockState {
+interface AppLockState {
   /** Has an effect only while `device.isAppLockEnabled` is true. */
   isLocked: boolean;
   /** True while the app is not in the foreground, as in the app switcher. */

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Instant } from '@/domain/time/localDate';
 
 export interface BackupStatusState {
-  /** When a backup last reached the share sheet, which cannot confirm that she kept it. */
+  /** When a backup last reached the share sheet, which cannot confirm that it was saved. */
   lastExportAt: Instant | null;
   promptDismissedAt: Instant | null;
 }

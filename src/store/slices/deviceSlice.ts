@@ -11,7 +11,7 @@ interface MissedDoseCutoff {
 
 export interface DeviceState extends MissedDoseCutoff {
   isAppLockEnabled: boolean;
-  /** The days whose imported signals she has deleted. */
+  /** The days whose imported signals the user has deleted. */
   deletedImportDates: LocalDate[];
   hasAutomaticImportFailed: boolean;
 }

@@ -7,7 +7,7 @@ import { commitState, type SaveThunk } from './saveThunks';
 
 export type AppLockFailure = 'no_device_lock' | 'not_authenticated';
 
-/** She must pass the prompt once, which proves that she can get back in. Resolves to any failure. */
+/** Requires one authentication, which prevents a lockout. Resolves to the failure, or null. */
 export function enableAppLock(): AppThunk<Promise<AppLockFailure | null>> {
   return async (dispatch, _getState, { security }) => {
     if (!(await security.hasDeviceLock())) return 'no_device_lock';

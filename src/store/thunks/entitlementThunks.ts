@@ -25,7 +25,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, entitlement }) => {
     const wasPro = selectIsPro(getState());
     const request = entitlement.currentEntitlement().then(result => {
-      // Closing the payment sheet starts a refresh, whose answer can predate the purchase.
+      // Closing the payment sheet starts a refresh, whose response can predate the purchase.
       const isStale = !wasPro && selectIsPro(getState());
       if (!isStale) dispatch(cacheEntitlement(result));
     });

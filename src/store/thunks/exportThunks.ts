@@ -19,7 +19,7 @@ export function exportBackup(onProgress?: ProgressListener): AppThunk<Promise<vo
   };
 }
 
-/** A CSV file cannot be restored, so it does not count as an export of her records. */
+/** A CSV file cannot be restored, so it does not update `lastExportAt`. */
 export function exportCsvTable(
   tableName: CsvTableName,
   formatter: DateFormatter,

@@ -17,12 +17,12 @@ const YIELD_INTERVAL_MS = 80;
 
 interface ReadOptions {
   signal: AbortSignal;
-  /** First called with 0, once she has picked a file. */
+  /** First called with 0, once a file is picked. */
   onProgress: (fraction: number) => void;
 }
 
 /**
- * Asks for a file and parses it, without changing any record. Resolves to null when she closes
+ * Picks and parses a file, without changing any record. Resolves to null when the user cancels
  * the picker, and rejects when the file cannot be read or `signal` aborts.
  */
 export function pickAndReadImportFile({

@@ -8,7 +8,7 @@ import { commitState } from './saveThunks';
 import { detectStaleTimeZone, recordTimeZone } from './timeZoneThunks';
 
 /** Reloads the app unless that would lose a form's edits or state that is not durable. */
-function reloadIfSafe(): AppThunk<Promise<void>> {
+function reloadAppIfSafe(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { appLifecycle }) => {
     const isSaved = await dispatch(commitState());
     const { unsavedFormCount, isTransactionRunning } = getState().session;
@@ -23,7 +23,7 @@ export function handleAppOpen(): AppThunk<Promise<void>> {
     if (getState().session.isTransactionRunning) return;
 
     await dispatch(recordTimeZone());
-    if (dispatch(detectStaleTimeZone())) return dispatch(reloadIfSafe());
+    if (dispatch(detectStaleTimeZone())) return dispatch(reloadAppIfSafe());
 
     await Promise.all([dispatch(applyDeferredResponses()), dispatch(markMissedDoses())]);
     dispatch(appOpened());

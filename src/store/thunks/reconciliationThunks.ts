@@ -49,7 +49,7 @@ function runReconciliation(): AppThunk<Promise<boolean>> {
 /** Each store has its own extra argument, and so its own runner. */
 const runnersByExtra = new WeakMap<ThunkExtra, () => Promise<void>>();
 
-/** Brings the scheduler in line with the state. Runs never overlap, and a failure shows a banner. */
+/** Synchronises the scheduler with the state. Runs never overlap, and a failure shows a banner. */
 export function reconcileReminders(): AppThunk<Promise<void>> {
   return (dispatch, _getState, extra) => {
     let runSerially = runnersByExtra.get(extra);

@@ -19,7 +19,7 @@ export function detectStaleTimeZone(): AppThunk<boolean> {
   };
 }
 
-/** Stores the system's zone. A change shows the notice on Today when she takes any medication. */
+/** Stores the system's zone. A change shows the notice on Today if a medication is active. */
 export function recordTimeZone(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { systemSettings }) => {
     const { reminders, reminderStatus, medications, session } = getState();

@@ -39,7 +39,7 @@ function saveDeletion(changes: RecordChanges): SaveThunk {
   return saveChanges(changes, { message: 'Entry deleted', isUndoable: true });
 }
 
-/** Deletes `event` with the record that it stands for. A medication is never deleted here. */
+/** Deletes `event` with the record that it represents. A medication is never deleted here. */
 export function deleteTimelineEntry(event: TimelineEvent): SaveThunk {
   return (dispatch, getState, { clock }) => {
     const state = getState();

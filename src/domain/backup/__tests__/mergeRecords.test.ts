@@ -74,7 +74,7 @@ describe('mergeRecords by natural key', () => {
     expect(checkIns[0]?.note).toBe('No headache\n\nheadache');
   });
 
-  it('keeps her severity when a later import of the symptom has none', () => {
+  it('keeps a stored severity when a later import of the symptom has none', () => {
     const { checkIns } = mergeParts(
       { checkIns: [buildCheckIn({ symptoms: [{ name: 'cramps', severity: 3 }] })] },
       {
@@ -88,7 +88,7 @@ describe('mergeRecords by natural key', () => {
   });
 
   it.each(['heavy', 'none'] as const)(
-    'keeps her %s flow when a later import has no amount',
+    'keeps a stored %s flow when a later import has no amount',
     flow => {
       const { checkIns } = mergeParts(
         { checkIns: [buildCheckIn({ flow })] },

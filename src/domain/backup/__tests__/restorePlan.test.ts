@@ -26,7 +26,7 @@ describe('planRestore', () => {
     expect(plan[mode]).toMatchObject(expectedCounts);
   });
 
-  it('counts a missed log that gives way to a taken one as an update', async () => {
+  it('counts a missed log that a taken one replaces as an update', async () => {
     const local = buildCollections({ medications, doseLogs: [buildDoseLog({ status: 'missed' })] });
 
     const plan = await buildRestorePlan(local, { medications, doseLogs: [buildDoseLog()] });

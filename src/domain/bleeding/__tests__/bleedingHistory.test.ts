@@ -70,7 +70,7 @@ describe('buildBleedingHistory', () => {
     });
   });
 
-  it('leaves a gap of over a year out of the figures', () => {
+  it('excludes a gap of over a year from the figures', () => {
     const flowDays = buildFlowDays('2019-03-01', '2027-01-01', '2027-01-29');
 
     expect(buildBleedingHistory(flowDays, []).cycleFigures).toMatchObject({

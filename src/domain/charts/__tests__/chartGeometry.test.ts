@@ -33,7 +33,7 @@ describe('buildChartGeometry', () => {
     expect(buildGeometry([70]).points).toMatchObject([{ x: 5, y: 50, isIsolated: true }]);
   });
 
-  it('draws all-equal values as a level line inside the plot', () => {
+  it('draws all-equal values as a horizontal line inside the plot', () => {
     expect(buildGeometry([70, 70, 70]).linePath).toBe('M5 50 L15 50 L25 50');
   });
 

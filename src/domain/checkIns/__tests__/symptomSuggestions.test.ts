@@ -3,7 +3,7 @@ import { buildCheckIn } from '@tests/support/builders';
 import { listSymptomSuggestions } from '../symptomSuggestions';
 
 describe('listSymptomSuggestions', () => {
-  it('lists her own symptoms by recency, then those of her stage', () => {
+  it('lists recorded symptoms by recency, then those of the life stage', () => {
     const checkIns = ['Restless legs', 'Headache'].map(name =>
       buildCheckIn({ symptoms: [{ name, severity: 1 }] })
     );

@@ -17,11 +17,11 @@ function listDueDates(answeredAt: string): string[] {
 }
 
 describe('filterDueDoses', () => {
-  it("keeps yesterday's dose that she answered today", () => {
+  it("keeps yesterday's dose that was answered today", () => {
     expect(listDueDates('2027-01-08T07:00:00.000Z')).toEqual(['2027-01-07', '2027-01-08']);
   });
 
-  it("omits yesterday's dose that she answered yesterday", () => {
+  it("omits yesterday's dose that was answered yesterday", () => {
     expect(listDueDates('2027-01-07T21:05:00.000Z')).toEqual(['2027-01-08']);
   });
 });

@@ -88,7 +88,7 @@ describe('an Apple Health export', () => {
     [{ value: '' }, 'unrecognised_value'],
     [{ startDate: '2027-02-30 08:00:00 +0000' }, 'invalid_date'],
     [{ type: 'HKQuantityTypeIdentifierHeartRate' }, 'unsupported_type'],
-  ])('leaves out %j as %s', async (record, reason) => {
+  ])('omits %j as %s', async (record, reason) => {
     expect(await parseRecords(record)).toMatchObject({
       samples: [],
       omissions: [{ reason, count: 1 }],
@@ -139,7 +139,7 @@ describe('an Apple Health export', () => {
     expect(samples).toMatchObject([{ value: 200 }]);
   });
 
-  it('is refused when it is truncated', async () => {
+  it('is rejected when it is truncated', async () => {
     const xml = buildAppleXml(buildAppleRecord()).replace('</HealthData>', '');
 
     await expect(parseContent(xml)).rejects.toMatchObject({ code: 'damaged_file' });

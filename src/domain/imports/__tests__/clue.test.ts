@@ -38,7 +38,7 @@ describe('parseClue', () => {
     expect(parseClue(measurements)?.days).toMatchObject([{ flow: 'light' }]);
   });
 
-  it('leaves out a flow that it does not recognise', () => {
+  it('omits a flow that it does not recognise', () => {
     expect(parseClue([buildMeasurement('period', 'constructor')])).toMatchObject({
       days: [{ flow: 'na' }],
       omissions: [{ reason: 'unrecognised_value', count: 1 }],

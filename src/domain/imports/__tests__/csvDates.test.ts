@@ -32,7 +32,7 @@ describe('parseDateColumn', () => {
     ['fit both orders', ['01/02/2026', '03/02/2026'], 'ambiguous_dates'],
     ['need both orders', ['25/02/2026', '02/26/2026'], 'ambiguous_dates'],
     ['are spreadsheet serial numbers', ['46054', '46055'], 'invalid_dates'],
-  ])('refuses cells that %s', (_description, texts, code) => {
+  ])('rejects cells that %s', (_description, texts, code) => {
     expect(() => parseDateColumn(texts)).toThrow(
       expect.objectContaining({ code, excerpt: texts[0] }) as Error
     );

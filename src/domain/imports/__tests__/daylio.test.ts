@@ -25,7 +25,7 @@ describe('parseDaylio', () => {
     expect(findDay('2027-01-05')?.notes).toContain('Scales: Sleep Quality: 6/10 points');
   });
 
-  it('ignores case and stray spaces in a mood', () => {
+  it('ignores case and extra whitespace in a mood', () => {
     expect(parseDaylio('full_date,mood\n2027-01-05, Good ')?.days).toMatchObject([
       { moodLabels: ['good'] },
     ]);
@@ -48,11 +48,11 @@ describe('calculateDayMood', () => {
     expect(calculateDayMood(['meh', 'rad'], new Map())).toBe(4);
   });
 
-  it('uses her rating of a custom mood', () => {
+  it('uses the assigned rating of a custom mood', () => {
     expect(calculateDayMood(['foggy'], new Map([['foggy', 2]]))).toBe(2);
   });
 
-  it('gives no rating to a custom mood that she has not rated', () => {
+  it('gives no rating to an unmapped custom mood', () => {
     expect(calculateDayMood(['foggy'], new Map())).toBeNull();
   });
 });

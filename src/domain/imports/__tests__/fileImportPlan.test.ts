@@ -50,7 +50,7 @@ describe('planFileImport', () => {
     expect(planImport({ days: [buildImportedDay()] }).changes.checkIns).toEqual([]);
   });
 
-  it('keeps the answers of her own check-in', () => {
+  it('keeps the answers of a stored check-in', () => {
     const checkIn = buildCheckIn({ date: '2027-01-05', flow: 'none', note: 'Mine' });
     const day = buildImportedDay({ flow: 'heavy', notes: ['From the file'] });
 
@@ -60,7 +60,7 @@ describe('planFileImport', () => {
     });
   });
 
-  it('fills a question that her check-in leaves blank', () => {
+  it('fills an unanswered field of a stored check-in', () => {
     const checkIn = buildCheckIn({ date: '2027-01-05', mood: 2 });
     const day = buildImportedDay({ flow: 'heavy', moodLabels: ['rad'] });
 
@@ -93,7 +93,7 @@ describe('planFileImport', () => {
     expect(omissions).toEqual([{ reason: 'unmapped_mood', count: 1, examples: ['foggy'] }]);
   });
 
-  it('leaves out a flow sample on a day whose check-in has a flow', () => {
+  it('omits a flow sample on a day whose check-in has a flow', () => {
     const sample = buildSample({ type: 'menstrual_flow', value: 3 });
 
     const plan = planImport({ samples: [sample] }, { checkIns: [buildCheckIn({ flow: 'light' })] });

@@ -15,7 +15,7 @@ function parsePeriod(startDate: string, endDate: string | null) {
 }
 
 describe('parseFlo', () => {
-  it('marks every day of a period, without inventing an amount', () => {
+  it('marks every day of a period with the flow unspecified', () => {
     expect(parsedFixture?.days).toMatchObject([
       { date: '2026-12-13', flow: 'unspecified' },
       { date: '2026-12-14', flow: 'unspecified' },
@@ -27,7 +27,7 @@ describe('parseFlo', () => {
     expect(parsePeriod('2026-12-13', null)?.days).toMatchObject([{ date: '2026-12-13' }]);
   });
 
-  it.each(['2026-01-12', '2026-10-01'])('leaves out a period from 2026-01-13 to %s', endDate => {
+  it.each(['2026-01-12', '2026-10-01'])('omits a period from 2026-01-13 to %s', endDate => {
     expect(parsePeriod('2026-01-13', endDate)).toMatchObject({
       days: [],
       omissions: [{ reason: 'invalid_date', count: 1 }],

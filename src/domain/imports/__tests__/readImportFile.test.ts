@@ -25,14 +25,14 @@ describe('readImportFile', () => {
     ['truncated JSON', '[{"type":"period"', 'damaged_file'],
     ['a backup', '{"schemaVersion":1,"checkIns":[],"doseLogs":[]}', 'perennial_backup'],
     ['UTF-16 text', Buffer.from('\uFEFFdate,bleeding.value', 'utf16le'), 'invalid_encoding'],
-  ])('refuses %s', async (_description, content, code) => {
+  ])('rejects %s', async (_description, content, code) => {
     await expect(parseContent(content)).rejects.toMatchObject({ code });
   });
 
   it.each([
     ['drip.csv', 128 * MEGABYTE + 1, 'file_too_large'],
     ['apple-export.xml', 4096 * MEGABYTE + 1, 'apple_file_too_large'],
-  ])('refuses %s at %d bytes', async (fileName, sizeBytes, code) => {
+  ])('rejects %s at %d bytes', async (fileName, sizeBytes, code) => {
     await expect(parseContent(readImportFixture(fileName), { sizeBytes })).rejects.toMatchObject({
       code,
     });

@@ -2,7 +2,7 @@ import { parseContent } from '@tests/support/importFiles';
 
 const CLEAN_CSV = 'date,bleeding.value,pain.cramps\n2026-12-02,3,true\n2026-12-17,1,false\n';
 
-describe('a CSV file that went through a spreadsheet', () => {
+describe('a CSV file saved by a spreadsheet', () => {
   it.each([
     ['semicolons', CLEAN_CSV.replaceAll(',', ';')],
     ['tabs', CLEAN_CSV.replaceAll(',', '\t')],
@@ -36,7 +36,7 @@ describe('a CSV file that went through a spreadsheet', () => {
   it.each([
     ['an unclosed quote', '2026-12-18,"1,false'],
     ['more cells than the header', '2026-12-18,1,5,false'],
-  ])('is refused with the row number for %s', async (_description, row) => {
+  ])('is rejected with the row number for %s', async (_description, row) => {
     await expect(parseContent(CLEAN_CSV + row)).rejects.toMatchObject({
       code: 'invalid_csv_row',
       excerpt: '4',

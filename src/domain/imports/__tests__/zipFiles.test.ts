@@ -30,7 +30,7 @@ function buildStreamedZip(entries: [ZipPassThrough | ZipDeflate, Uint8Array][]):
 }
 
 describe('a ZIP file', () => {
-  it('is searched for the HealthData root, whatever the entry is called', async () => {
+  it('is searched for the HealthData root, under any entry name', async () => {
     const zip = zipSync({
       'apple_health_export/export_cda.xml': strToU8('<ClinicalDocument/>'),
       'apple_health_export/書き出したデータ.xml': APPLE_XML,
@@ -83,7 +83,7 @@ describe('a ZIP file', () => {
     expect(percents.size).toBe(101);
   });
 
-  it('is refused when it has a password', async () => {
+  it('is rejected when it has a password', async () => {
     const { zip, directoryOffset } = buildZip();
     const flagsOffset = directoryOffset + 8;
     zip.writeUInt16LE(1, flagsOffset);
@@ -91,7 +91,7 @@ describe('a ZIP file', () => {
     await expect(parseContent(zip)).rejects.toMatchObject({ code: 'encrypted_zip' });
   });
 
-  it('is refused when an entry inflates past its declared size', async () => {
+  it('is rejected when an entry inflates past its declared size', async () => {
     const { zip, directoryOffset } = buildZip();
     const sizeOffset = directoryOffset + 24;
     zip.writeUInt32LE(10, sizeOffset);
@@ -99,13 +99,13 @@ describe('a ZIP file', () => {
     await expect(parseContent(zip)).rejects.toMatchObject({ code: 'damaged_file' });
   });
 
-  it('is refused when it is truncated', async () => {
+  it('is rejected when it is truncated', async () => {
     const { zip } = buildZip();
 
     await expect(parseContent(zip.subarray(0, 80))).rejects.toMatchObject({ code: 'damaged_file' });
   });
 
-  it('is refused when it holds no supported export', async () => {
+  it('is rejected when it holds no supported export', async () => {
     const zip = zipSync({ 'notes.csv': strToU8('a,b\n1,2') });
 
     await expect(parseContent(zip)).rejects.toMatchObject({ code: 'unknown_format' });

@@ -51,7 +51,7 @@ function parseDate(text: string, fieldOrder: FieldOrder): LocalDate | null {
 
 /**
  * Parses a column of dates; an invalid cell gives null. One order of day and month applies to the
- * whole column, so a single "25/03/2024" settles "01/02/2024".
+ * whole column, so a single "25/03/2024" disambiguates "01/02/2024".
  *
  * @throws ImportError when no cell is a date, or when the cells fit both orders or need both.
  */

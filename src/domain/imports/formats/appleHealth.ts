@@ -23,7 +23,7 @@ function createRecordParser(onRecord: (attributes: Record<string, string>) => vo
     if (name === 'Correlation') isInCorrelation = false;
   });
   parser.on('error', ({ message }) => {
-    // A repeated attribute leaves the structure intact, so it is no reason to refuse the file.
+    // A duplicate attribute leaves the structure intact, so this error is ignored.
     if (message.includes('duplicate attribute')) return;
     throw new ImportError('damaged_file', `malformed XML at line ${parser.line} of HealthData`);
   });

@@ -17,7 +17,7 @@ const FLOWS: ReadonlyMap<string, Flow> = new Map([
   ['very_heavy', 'heavy'],
 ]);
 /** The options of the symptom types that describe no symptom. */
-const WELLBEING_OPTIONS = new Set([
+const NON_SYMPTOM_OPTIONS = new Set([
   'pain_free',
   'energetic',
   'energized',
@@ -62,7 +62,7 @@ function addMeasurement(measurement: JsonObject, { getDay, addOmission }: DayCol
     case 'energy':
     case 'digestion':
       for (const option of options) {
-        if (WELLBEING_OPTIONS.has(option)) day.feelings.push(splitIdentifier(option));
+        if (NON_SYMPTOM_OPTIONS.has(option)) day.feelings.push(splitIdentifier(option));
         else day.symptomNames.push(toSymptomName(option));
       }
       break;

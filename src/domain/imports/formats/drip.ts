@@ -68,11 +68,13 @@ function addBleeding({ getCell }: CsvRow, day: ImportedDay, { addOmission }: Day
 }
 
 function addObservations({ getCell }: CsvRow, day: ImportedDay, collector: DayCollector): void {
-  const isTicked = (column: string) => parseBoolean(getCell(column), collector);
-  day.symptomNames.push(...PAIN_FIELDS.filter(name => isTicked(`pain.${name}`)).map(toSymptomName));
-  if (isTicked('pain.other')) day.symptomNames.push('Other pain');
-  if (isTicked('mood.fatigue')) day.symptomNames.push(toSymptomName('fatigue'));
-  day.feelings.push(...FEELING_FIELDS.filter(name => isTicked(`mood.${name}`)));
+  const isColumnTrue = (column: string) => parseBoolean(getCell(column), collector);
+  day.symptomNames.push(
+    ...PAIN_FIELDS.filter(name => isColumnTrue(`pain.${name}`)).map(toSymptomName)
+  );
+  if (isColumnTrue('pain.other')) day.symptomNames.push('Other pain');
+  if (isColumnTrue('mood.fatigue')) day.symptomNames.push(toSymptomName('fatigue'));
+  day.feelings.push(...FEELING_FIELDS.filter(name => isColumnTrue(`mood.${name}`)));
 
   for (const [column, prefix] of Object.entries(NOTE_PREFIXES)) {
     // A spreadsheet keeps the doubled quotes of an unquoted field as text.

@@ -8,9 +8,9 @@ import { toSymptomName } from '../symptomNames';
 
 import { listObjects, toText } from './jsonValues';
 
-/** A longer span is a period that was never closed; filling it would invent bleeding. */
+/** A longer span is a period that was never closed; expanding it would create false bleeding days. */
 const MAX_PERIOD_DAYS = 60;
-/** The subcategory that Flo files under `Symptom` for a day without symptoms. */
+/** The subcategory that Flo stores under `Symptom` for a day without symptoms. */
 const NO_SYMPTOM_SUBCATEGORY = 'FeelGood';
 
 function addPeriod(cycle: JsonObject, { getDay, addOmission }: DayCollector): void {

@@ -41,7 +41,7 @@ describe('getLifeStageOnDate', () => {
 });
 
 describe('getEventStageName', () => {
-  it('prefers the stage that she chose for the note', () => {
+  it('prefers the lifeStage of a note to the stage of its date', () => {
     expect(getEventStageName(STAGES, buildEvent({ lifeStage: 'IVF' }))).toBe('IVF');
   });
 });
@@ -63,7 +63,7 @@ describe('buildLifeSections', () => {
     expect(findSectionOfNote({ localDate: '1985-06-01' })?.title).toBe('Earlier');
   });
 
-  it('assigns a year that spans two stages to the one that she chose', () => {
+  it('assigns a year that spans two stages to the one that lifeStage names', () => {
     const section = findSectionOfNote({
       localDate: '2008-01-01',
       datePrecision: 'year',

@@ -93,7 +93,7 @@ describe('dose logs after a backdated amount', () => {
     expect(editor.getRecords().doseLogs.map(log => log.amount)).toEqual([50, 75]);
   });
 
-  it('keep an amount that she corrected herself', () => {
+  it('keep an amount that the user corrected', () => {
     const { doseLogs } = buildCollections({ doseLogs: [buildDoseLog({ amount: 0.5 })] });
     const after = buildMedication({ regimen: { doseAmount: 2 } });
 

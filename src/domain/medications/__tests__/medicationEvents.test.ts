@@ -30,7 +30,7 @@ describe('medication events', () => {
     expect(editor.listEventTexts()).toEqual(['2027-01-01 Started at 1 patch (50 µg/24 h)']);
   });
 
-  it('are reworded, not added, when she fixes a mistake', async () => {
+  it('are updated, not inserted, by a correction', async () => {
     const editor = await openMedicationEditor();
 
     await editor.editMedication({ doseAmount: '2', isCorrection: true });
@@ -106,7 +106,7 @@ describe('medication events', () => {
     }
   );
 
-  it('keep the reason for a stop when she resumes the next day at another amount', async () => {
+  it('keep the reason for a stop after a next-day resume at another amount', async () => {
     const editor = await openMedicationEditor();
     await editor.stopMedication('2027-01-07', 'Nausea');
 

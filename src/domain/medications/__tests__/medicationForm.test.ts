@@ -55,7 +55,7 @@ describe('createMedicationFormSchema', () => {
     expect(listMessages({ scheduleType: 'prn', times: [], intervalDays: 'x' })).toEqual([]);
   });
 
-  it('refuses an effective date in a gap between regimens', () => {
+  it('rejects an effective date in a gap between regimens', () => {
     const regimen = buildRegimen({ startDate: '2027-01-06' });
     const medication = buildMedication({
       regimens: [buildRegimen({ endDate: '2027-01-02' }), regimen],

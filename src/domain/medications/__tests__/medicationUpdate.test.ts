@@ -115,7 +115,7 @@ describe('an unanswered 08:00 dose', () => {
 });
 
 describe('the unanswered last dose of a course', () => {
-  it('is missed when she resumes the next morning', async () => {
+  it('is missed after a resume on the next morning', async () => {
     const course = { times: ['22:00'], endDate: '2027-01-07' };
     const editor = await openMedicationEditor(course, '2027-01-07T07:00');
     await editor.reopenApp('2027-01-08T09:00');

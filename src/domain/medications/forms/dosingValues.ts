@@ -20,7 +20,7 @@ function toAmountOverrides({ amount, time, weekdays }: OverrideValues): AmountOv
   }));
 }
 
-/** Fields that `regimen` does not use get the defaults shown when she switches schedule type. */
+/** Fields that `regimen` does not use get defaults, for a later change of `scheduleType`. */
 export function toDosingValues(regimen: Regimen, openedDate: LocalDate): DosingValues {
   return {
     doseAmount: formatEditableDecimal(regimen.doseAmount),
@@ -67,7 +67,7 @@ function getInheritedAnchorDate(dosing: Dosing, previous: Dosing, fromDate: Loca
 }
 
 /**
- * Converts valid `values` to the dosing that applies from `fromDate`. Unless she entered a phase,
+ * Converts valid `values` to the dosing that applies from `fromDate`. Without an entered phase,
  * a cycle or interval continues that of `previous`.
  */
 export function toDosing(values: DosingValues, fromDate: LocalDate, previous?: Dosing): Dosing {

@@ -18,14 +18,14 @@ export interface RegimenTarget extends EditTarget {
   mode: 'correct' | 'plan' | 'resume';
 }
 
-function getNeighbours({ medication: { regimens }, regimen }: EditTarget) {
+function getAdjacentRegimens({ medication: { regimens }, regimen }: EditTarget) {
   const index = regimens.indexOf(regimen);
   return { previous: regimens[index - 1], next: regimens[index + 1] };
 }
 
 /** The end of a regimen that another follows directly is set by the start of that one. */
 export function isEndDateEditable(target: EditTarget): boolean {
-  return !areAdjacent(target.regimen, getNeighbours(target).next);
+  return !areAdjacent(target.regimen, getAdjacentRegimens(target).next);
 }
 
 function getDefaultStepDate(lastRegimen: Regimen, today: LocalDate): LocalDate {
@@ -56,7 +56,7 @@ function buildContinuedRegimens(values: DosingValues, target: EditTarget): Regim
   return setEndDate(applyDosing(openEndedRegimens, dosing, startDate), endDate);
 }
 
-/** A step that starts by the planned last day keeps that day, unless she entered another. */
+/** A step that starts by the planned last day keeps that day, unless `values.endDate` is set. */
 function buildPlannedRegimens(values: DosingValues, target: EditTarget): Regimen[] {
   const { regimen } = target;
   const plannedEndDate = hasEndedBefore(regimen, values.startDate) ? null : regimen.endDate;
@@ -88,7 +88,7 @@ function getCorrectionErrors(
   { startDate, endDate }: DosingValues,
   target: EditTarget
 ): FieldErrors {
-  const { previous, next } = getNeighbours(target);
+  const { previous, next } = getAdjacentRegimens(target);
   const overlapsPrevious =
     previous !== undefined &&
     (areAdjacent(previous, target.regimen)

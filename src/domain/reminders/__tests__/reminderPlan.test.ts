@@ -46,13 +46,13 @@ describe('the limit of 60', () => {
 describe('the check-in reminder', () => {
   const settings = { checkInReminderTime: '20:00' };
 
-  it('repeats daily while she has not checked in', () => {
+  it('repeats daily while today has no check-in', () => {
     expect(planFromRecords({}, settings)).toMatchObject([
       { kind: 'checkIn', fireAt: '2027-01-08T20:00:00.000Z', repeatsDaily: true },
     ]);
   });
 
-  it('starts tomorrow once she has checked in', () => {
+  it('starts tomorrow once today has a check-in', () => {
     expect(planFromRecords({ checkIns: [buildCheckIn({ mood: 3 })] }, settings)[0]).toMatchObject({
       fireAt: '2027-01-09T20:00:00.000Z',
       repeatsDaily: false,
@@ -97,7 +97,7 @@ describe('the experiment reminder', () => {
   it.each([
     ['the metric', { sleep: 4 }, '2027-01-09'],
     ['another rating', { mood: 4 }, '2027-01-08'],
-  ])('after she logs %s (%j) today, starts on %s', (_description, answers, expectedDate) => {
+  ])('after the user logs %s (%j) today, starts on %s', (_description, answers, expectedDate) => {
     const records = { experiments: [experiment], checkIns: [buildCheckIn(answers)] };
 
     expect(planFromRecords(records, { isPro: true })[0]?.date).toBe(expectedDate);

@@ -63,7 +63,7 @@ describe('renderReportHtml', () => {
     expect(html).not.toMatch(/<script|src=|href=|url\(|@import|https?:/);
   });
 
-  it('produces the same tags whatever her text contains', () => {
+  it('produces the same tags for any user text', () => {
     const listTags = (source: string) => source.match(/<[^>]*>/g);
     const expectedTags = listTags(renderWithText('plain'));
     const unit = fc.constantFrom('<', '>', '"', '&', '</svg>', '<script>', '__proto__', 'µg');

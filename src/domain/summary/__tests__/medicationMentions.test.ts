@@ -1,6 +1,6 @@
-import { createMentionTest } from '../medicationMentions';
+import { createMentionMatcher } from '../medicationMentions';
 
-describe('createMentionTest', () => {
+describe('createMentionMatcher', () => {
   it.each([
     { name: 'Sertraline 50 mg', text: 'Tired on sertraline.', expected: true },
     { name: 'Co-codamol', text: 'Took co codamol', expected: true },
@@ -15,10 +15,10 @@ describe('createMentionTest', () => {
     { name: 'Estradiol', text: 'The estradiol gel stings', expected: false },
     { name: 'Estradiol', text: 'Estradiol gel instead of estradiol', expected: true },
   ])('returns $expected for "$name" in "$text"', ({ name, text, expected }) => {
-    expect(createMentionTest([name], ['Estradiol gel'])(text)).toBe(expected);
+    expect(createMentionMatcher([name], ['Estradiol gel'])(text)).toBe(expected);
   });
 
   it('keeps text about an included medication whose name is the excluded one without its form', () => {
-    expect(createMentionTest(['Estradiol gel'], ['Estradiol'])('Estradiol helps')).toBe(false);
+    expect(createMentionMatcher(['Estradiol gel'], ['Estradiol'])('Estradiol helps')).toBe(false);
   });
 });

@@ -21,7 +21,7 @@ export function buildQuestionSection(context: SummaryContext): SectionContent {
   return { title: 'Questions', layout: 'numbered', rows };
 }
 
-/** Her chosen entries are listed even when they lie outside the range. */
+/** The entries of `eventIds` are listed even when they lie outside the range. */
 export function buildBringUpSection(context: SummaryContext): SectionContent {
   const events = listBringUpEvents(context.sources.events, context.appointment?.eventIds ?? []);
   return { title: 'To bring up', layout: 'table', rows: buildEntryRows(events, context) };

@@ -33,7 +33,7 @@ function getLatestCourse(
 
   const isMarkedStopped = medication.status === 'stopped';
   const lastChange = changes[changes.length - 1];
-  // A planned last day is still a day of use, unless she has stopped the medication.
+  // A planned last day is still a day of use, unless `status` is `stopped`.
   const hasEnded =
     lastChange?.kind === 'stopped' && (lastChange.date < range.toDate || isMarkedStopped);
   return {
@@ -76,7 +76,7 @@ function buildCourseRow(course: Course, context: SummaryContext): SummaryRow {
   };
 }
 
-/** A clinician must not read a partial medication list as complete. */
+/** With `excludedMedicationIds`, `title` is marked so that the list is not read as complete. */
 function buildMedicationTable(
   title: string,
   rows: SummaryRow[],
@@ -117,7 +117,7 @@ export function buildChangeSection(context: SummaryContext): SectionContent {
   return buildMedicationTable('Medication changes', rows, context);
 }
 
-/** Covers her whole history, latest start first. */
+/** Covers the whole history, latest start first. */
 export function buildStoppedMedicationSection(context: SummaryContext): SectionContent {
   const courses = listCourses(context)
     .filter(course => course.stop)

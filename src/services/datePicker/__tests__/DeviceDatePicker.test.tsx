@@ -82,7 +82,7 @@ describe('DeviceDatePicker', () => {
   });
 
   if (!isAndroid) {
-    it('reports the initial value when she accepts it untouched', async () => {
+    it('reports the initial value when it is confirmed unchanged', async () => {
       const handlePick = renderPicker();
       await pressButton('Open');
 
@@ -91,7 +91,7 @@ describe('DeviceDatePicker', () => {
       expect(handlePick).toHaveBeenCalledWith(BOUNDS.maximumDate);
     });
 
-    it('reports nothing when she closes the sheet', async () => {
+    it('reports nothing when the sheet is dismissed', async () => {
       const handlePick = renderPicker();
       await pressButton('Open');
 

@@ -30,7 +30,7 @@ async function shareParts(parts: string[]): Promise<File> {
 }
 
 describe('deviceFileService', () => {
-  it('resolves to null when she cancels the picker', async () => {
+  it('resolves to null when the picker is cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await deviceFileService.pickFile()).toBeNull();

@@ -36,15 +36,15 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('events from 
     }
   );
 
-  it('passes on a tap', async () => {
+  it('forwards a press', async () => {
     expect(await emitEvent(EventType.PRESS)).toEqual([{ type: 'pressed' }]);
   });
 
-  it('passes on a delivery', async () => {
+  it('forwards a delivery', async () => {
     expect(await emitEvent(EventType.DELIVERED)).toEqual([{ type: 'delivered', reminder }]);
   });
 
-  it('ignores a notification that is swiped away', async () => {
+  it('ignores a dismissed notification', async () => {
     expect(await emitEvent(EventType.DISMISSED)).toEqual([]);
   });
 

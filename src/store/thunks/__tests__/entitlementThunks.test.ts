@@ -58,7 +58,7 @@ describe('while the app store is unreachable', () => {
   });
 });
 
-describe('when the app store answers', () => {
+describe('when the app store responds', () => {
   it('ends Pro immediately on an expired subscription', async () => {
     const { store, reopenApp } = await openProStore();
 
@@ -76,7 +76,7 @@ describe('when the app store answers', () => {
     expect(selectIsPro(store.getState())).toBe(true);
   });
 
-  it('ignores a free answer that was requested before a purchase', async () => {
+  it('ignores a free response that was requested before a purchase', async () => {
     const { store, services } = await openStore();
     const { clock, entitlement } = services;
     entitlement.currentEntitlement = () =>
