@@ -1,10 +1,11 @@
-import { READ_CHUNK_BYTES, type ChunkReader } from '@/services/files/FileService';
+import type { ByteReader } from '@/domain/imports/byteSource';
+import { READ_CHUNK_BYTES } from '@/services/files/FileService';
 
 /** Reads consecutive chunks from a source with random access. */
 export function createSliceReader(
   readSlice: (startOffset: number, endOffset: number) => Promise<Uint8Array>,
   initialOffset: number
-): ChunkReader {
+): ByteReader {
   let endOffset = initialOffset;
   return {
     readChunk() {

@@ -5,7 +5,7 @@ import { createFakeDeviceSecurity } from '../security.fake';
 
 import { createIndexedDbStorage } from './indexedDbStorage';
 import { PreviewDatePicker } from './PreviewDatePicker';
-import { previewDialogs } from './previewDialogs';
+import { previewDialogs, showSystemSettingsMessage } from './previewDialogs';
 import { previewFileService } from './previewFileService';
 import { previewPdfPrinter } from './previewPdfPrinter';
 import { createPreviewReminderScheduler } from './previewReminderScheduler';
@@ -28,14 +28,7 @@ export function createPreviewServices(): Services {
     systemSettings: {
       ...deviceServices.systemSettings,
       getFontScale: () => Number(getQueryParameter('fontScale') ?? 1),
-      async openAppSettings() {
-        await previewDialogs.showDialog({
-          title: 'System settings',
-          message: 'A phone opens its settings here.',
-          cancelLabel: 'Close',
-          actions: [],
-        });
-      },
+      openAppSettings: showSystemSettingsMessage,
     },
   };
 }

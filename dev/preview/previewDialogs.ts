@@ -44,3 +44,11 @@ export const previewDialogs: Dialogs = {
       dialog.showModal();
     }),
 };
+
+export async function showMessage(title: string, message: string): Promise<void> {
+  await previewDialogs.showDialog({ title, message, cancelLabel: 'Close', actions: [] });
+}
+
+export function showSystemSettingsMessage(): Promise<void> {
+  return showMessage('System settings', 'A phone opens its settings here.');
+}

@@ -3,14 +3,10 @@ import type { ReminderScheduler } from '@/services/reminders/ReminderScheduler';
 
 import { createFakeReminderScheduler } from '../reminderScheduler.fake';
 
-import { previewDialogs } from './previewDialogs';
+import { showMessage, showSystemSettingsMessage } from './previewDialogs';
 import { getQueryParameter } from './queryString';
 
 const DELIVERY_INTERVAL_MS = 1000;
-
-async function showMessage(title: string, message: string): Promise<void> {
-  await previewDialogs.showDialog({ title, message, cancelLabel: 'Close', actions: [] });
-}
 
 /**
  * The `notifications` query parameter selects a restriction: `denied`, `blocked` or `inexact`.
@@ -36,6 +32,6 @@ export function createPreviewReminderScheduler(clock: Clock): ReminderScheduler 
 
   return {
     ...scheduler,
-    openSystemSettings: () => showMessage('System settings', 'A phone opens its settings here.'),
+    openSystemSettings: showSystemSettingsMessage,
   };
 }

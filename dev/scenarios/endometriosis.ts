@@ -3,18 +3,18 @@ import type { Medication } from '@/domain/medications/medication';
 import type { RecordArrays } from '@/domain/records/records';
 import type { LocalDate } from '@/domain/time/localDate';
 
-import { createDiary, type Diary } from './diary';
+import { createScenarioDraft, type ScenarioDraft } from './scenarioDraft';
 import {
   addAppointment,
   addCheckIn,
   addLifeStage,
   addNote,
   listCycleDayIndexes,
-} from './diaryEntries';
-import { addAsNeededLog, addMedication, addScheduledLogs } from './diaryMedications';
-import { addMeasurement } from './diarySamples';
+} from './scenarioEntries';
+import { addAsNeededLog, addMedication, addScheduledLogs } from './scenarioMedications';
+import { addMeasurement } from './scenarioSamples';
 
-const DIARY_DAYS = 240;
+const HISTORY_DAYS = 240;
 const PERIOD_FLOWS: readonly Flow[] = [
   'medium',
   'heavy',
@@ -32,12 +32,12 @@ const SEVERE_DAY_NOTES = [
 ];
 
 function addDay(
-  diary: Diary,
+  draft: ScenarioDraft,
   painkiller: Medication,
   date: LocalDate,
   cycleDayIndex: number
 ): void {
-  const { drawBoolean, drawInteger, drawRating, drawText } = diary.random;
+  const { drawBoolean, drawInteger, drawRating, drawText } = draft.random;
   const flow = PERIOD_FLOWS[cycleDayIndex] ?? (cycleDayIndex === 22 ? 'spotting' : 'none');
   if (flow === 'none' && drawBoolean(0.2)) return;
 
@@ -46,7 +46,7 @@ function addDay(
   const symptoms = ['Pelvic pain', 'Cramps', 'Back pain', 'Painful bowel movements', 'Bloating']
     .filter((_name, index) => drawBoolean(painScore / (8 + 3 * index)))
     .map((name): Symptom => ({ name, severity: drawRating(painScore / 3, 1, 3) }));
-  addCheckIn(diary, {
+  addCheckIn(draft, {
     type: 'daily',
     date,
     mood: drawRating(4.2 - painScore / 4),
@@ -59,10 +59,10 @@ function addDay(
     note: painScore >= 8 ? drawText(SEVERE_DAY_NOTES) : '',
   });
 
-  if (painScore >= 5) addAsNeededLog(diary, painkiller, date, '08:20');
-  if (painScore >= 7) addAsNeededLog(diary, painkiller, date, '19:45');
+  if (painScore >= 5) addAsNeededLog(draft, painkiller, date, '08:20');
+  if (painScore >= 7) addAsNeededLog(draft, painkiller, date, '19:45');
   if (cycleDayIndex === 2) {
-    addCheckIn(diary, {
+    addCheckIn(draft, {
       type: 'product',
       date,
       medicationId: painkiller.id,
@@ -74,25 +74,25 @@ function addDay(
 
 /** Eight months of painful, heavy periods recorded for a referral. */
 export function buildEndometriosisScenario(now: Date, seed = 1): RecordArrays {
-  const diary = createDiary(now, seed);
-  const { getPastDate } = diary;
+  const draft = createScenarioDraft(now, seed);
+  const { getPastDate } = draft;
   const year = now.getFullYear();
 
-  addLifeStage(diary, `${year - 17}`, 'Periods');
-  addNote(diary, `${year - 14}`, 'First missed school for period pain', { flagged: true });
-  addNote(diary, `${year - 2}-03`, 'Pelvic ultrasound', {
+  addLifeStage(draft, `${year - 17}`, 'Periods');
+  addNote(draft, `${year - 14}`, 'First missed school for period pain', { flagged: true });
+  addNote(draft, `${year - 2}-03`, 'Pelvic ultrasound', {
     body: 'Told that nothing showed up.',
     flagged: true,
     tags: ['scan'],
   });
-  const fainting = addNote(diary, getPastDate(41), 'Nearly fainted at work', {
+  const fainting = addNote(draft, getPastDate(41), 'Nearly fainted at work', {
     body: 'Pain came on in minutes. A colleague drove me home.',
     flagged: true,
     tags: ['work'],
   });
 
   addMedication(
-    diary,
+    draft,
     { name: 'Combined pill', reason: 'Period pain', stopReason: 'Migraines and low mood' },
     [
       {
@@ -106,11 +106,11 @@ export function buildEndometriosisScenario(now: Date, seed = 1): RecordArrays {
     ]
   );
   const naproxen = addMedication(
-    diary,
+    draft,
     { name: 'Naproxen', reason: 'Pelvic pain', knownSideEffects: ['Heartburn'] },
     [
       {
-        startDate: getPastDate(DIARY_DAYS),
+        startDate: getPastDate(HISTORY_DAYS),
         doseAmount: 500,
         doseUnit: 'mg',
         scheduleType: 'prn',
@@ -120,28 +120,28 @@ export function buildEndometriosisScenario(now: Date, seed = 1): RecordArrays {
   );
   const supplyCount = {
     quantity: 28,
-    countedAt: diary.getContext(getPastDate(24)).now.toISOString(),
+    countedAt: draft.getContext(getPastDate(24)).now.toISOString(),
   };
-  const iron = addMedication(diary, { name: 'Ferrous fumarate', reason: 'Low iron', supplyCount }, [
+  const iron = addMedication(draft, { name: 'Ferrous fumarate', reason: 'Low iron', supplyCount }, [
     { startDate: getPastDate(52), strength: '210 mg', times: ['13:00'] },
   ]);
-  addScheduledLogs(diary, iron, getPastDate(52));
+  addScheduledLogs(draft, iron, getPastDate(52));
 
-  listCycleDayIndexes(DIARY_DAYS, () => diary.random.drawInteger(26, 30)).forEach(
+  listCycleDayIndexes(HISTORY_DAYS, () => draft.random.drawInteger(26, 30)).forEach(
     (cycleDayIndex, dayIndex) =>
-      addDay(diary, naproxen, getPastDate(DIARY_DAYS - dayIndex), cycleDayIndex)
+      addDay(draft, naproxen, getPastDate(HISTORY_DAYS - dayIndex), cycleDayIndex)
   );
 
-  addMeasurement(diary, getPastDate(57), 'Ferritin', {
+  addMeasurement(draft, getPastDate(57), 'Ferritin', {
     type: 'lab:Ferritin',
     value: 11,
     unit: 'µg/L',
   });
-  addAppointment(diary, getPastDate(53), '16:10', {
+  addAppointment(draft, getPastDate(53), '16:10', {
     clinicianType: 'GP',
     outcome: 'Referred to gynaecology. Iron tablets for three months.',
   });
-  addAppointment(diary, getPastDate(-11), '11:30', {
+  addAppointment(draft, getPastDate(-11), '11:30', {
     clinicianType: 'Gynaecologist',
     location: 'Women’s health unit',
     questions: [
@@ -150,5 +150,5 @@ export function buildEndometriosisScenario(now: Date, seed = 1): RecordArrays {
     ],
     eventIds: [fainting.id],
   });
-  return diary.records;
+  return draft.records;
 }

@@ -1,3 +1,5 @@
+import { compareStrings } from './collections';
+
 /** Returns a comparison key for `text` that ignores case, accents and surrounding whitespace. */
 export function normalizeText(text: string): string {
   return text
@@ -5,6 +7,11 @@ export function normalizeText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .trim();
+}
+
+/** Orders names by their `normalizeText` keys. */
+export function compareNames(left: string, right: string): number {
+  return compareStrings(normalizeText(left), normalizeText(right));
 }
 
 /** Keeps the first spelling of each name, comparing with `normalizeText`. */

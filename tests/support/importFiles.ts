@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { ProgressHandler } from '@/domain/imports/byteSource';
 import type { ImportedDay, ParsedImport } from '@/domain/imports/parsedImport';
 import { readImportFile } from '@/domain/imports/readImportFile';
+import type { ProgressHandler } from '@/domain/imports/trackProgress';
 import { createSliceReader } from '@dev/createSliceReader';
 
 export function readImportFixtureBytes(fileName: string): Buffer {

@@ -1,4 +1,3 @@
-import { createMonthlyQuery } from '../records/monthlyQuery';
 import {
   toDelete,
   toInsert,
@@ -9,6 +8,7 @@ import {
 import type { RecordCollections } from '../records/records';
 import { toLocalDate } from '../time/localDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
+import { listAppointmentEvents } from '../timeline/eventQueries';
 import { createTimelineEvent, type TimelineEvent } from '../timeline/timelineEvent';
 
 import { getAppointmentDate, type Appointment } from './appointment';
@@ -19,14 +19,6 @@ export type AppointmentDetails = Pick<
 >;
 export type NewAppointment = AppointmentDetails & Pick<Appointment, 'id' | 'eventIds'>;
 export type AppointmentUpdate = Partial<Omit<Appointment, 'id' | 'updatedAt'>>;
-
-const listAllAppointmentEvents = createMonthlyQuery<TimelineEvent, TimelineEvent>(events =>
-  events.filter(event => event.kind === 'appointment')
-);
-
-function listAppointmentEvents(records: RecordCollections, { id }: Appointment): TimelineEvent[] {
-  return listAllAppointmentEvents(records.events).filter(event => event.refId === id);
-}
 
 function getEventDates(appointment: Appointment): Pick<TimelineEvent, 'date' | 'localDate'> {
   return { date: appointment.at, localDate: getAppointmentDate(appointment) };
@@ -70,7 +62,8 @@ export function planAppointmentUpdate(
   const isRenamed = updated.clinicianType !== appointment.clinicianType;
   const status = isMoved && updated.at > now.toISOString() ? 'planned' : updated.status;
 
-  const staleEvents = isMoved || isRenamed ? listAppointmentEvents(records, appointment) : [];
+  const staleEvents =
+    isMoved || isRenamed ? listAppointmentEvents(records.events, appointment.id) : [];
   const eventFields = { title: updated.clinicianType, ...(isMoved && getEventDates(updated)) };
   return {
     appointments: [toUpdate(appointment, { ...fields, status }, now)],
@@ -84,7 +77,7 @@ export function planAppointmentDeletion(
   now: Date
 ): RecordChanges {
   const { events, appointments } = planEventDeletion(
-    listAppointmentEvents(records, appointment),
+    listAppointmentEvents(records.events, appointment.id),
     records.appointments.filter(({ id }) => id !== appointment.id),
     now
   );

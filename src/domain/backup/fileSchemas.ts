@@ -5,7 +5,7 @@ import { checkInSchema } from '../checkIns/checkIn';
 import { doseLogSchema } from '../doses/doseLog';
 import { experimentSchema } from '../experiments/experiment';
 import type { CollectionName, RecordTypes } from '../records/records';
-import { healthSampleSchema } from '../samples/healthSample';
+import { getDatingBound, healthSampleSchema } from '../samples/healthSample';
 import { DEFAULT_SETTINGS, settingsSchema } from '../settings/settings';
 import {
   MAXIMUM_DATE,
@@ -97,7 +97,7 @@ export function createRecordFileSchemas(exportedAt: Instant): RecordFileSchemas 
         updatedAt: sample.updatedAt ?? exportedAt,
         localDate:
           sample.localDate ??
-          deriveLocalDate(sample.type === 'sleep_duration' ? sample.end : sample.start, context),
+          deriveLocalDate(getDatingBound(sample.type, sample.start, sample.end), context),
       })),
     experiments: experimentSchema
       .partial({ updatedAt: true, medicationId: true })

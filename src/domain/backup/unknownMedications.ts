@@ -1,8 +1,8 @@
 import { forEachItem, type SlicedTask } from '@/utils/slicedTask';
 
 import type { CheckIn } from '../checkIns/checkIn';
-import { createDefaultRegimen } from '../medications/dosing';
-import { createMedication, type Medication, type Regimen } from '../medications/medication';
+import { createAsNeededRegimen } from '../medications/dosing';
+import { createMedication, type Medication } from '../medications/medication';
 import type { DateRange } from '../time/localDate';
 
 type MedicationReference = Pick<CheckIn, 'medicationId' | 'date'>;
@@ -11,13 +11,7 @@ type MedicationReference = Pick<CheckIn, 'medicationId' | 'date'>;
 const EPOCH = new Date(0);
 
 function createUnknownMedication(id: string, { fromDate, toDate }: DateRange): Medication {
-  const regimen: Regimen = {
-    ...createDefaultRegimen(fromDate),
-    doseUnit: '',
-    scheduleType: 'prn',
-    times: [],
-    endDate: toDate,
-  };
+  const regimen = { ...createAsNeededRegimen(fromDate, ''), endDate: toDate };
   return createMedication(
     {
       name: 'Unknown medication',

@@ -5,9 +5,10 @@ import {
   type ChangeContext,
   type RecordChanges,
 } from '../records/recordChanges';
-import { checkInsAdapter, eventsAdapter, type RecordCollections } from '../records/records';
+import { checkInsAdapter, type RecordCollections } from '../records/records';
 import type { LocalDate } from '../time/localDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
+import { listReferringEvents } from '../timeline/eventQueries';
 import {
   createTimelineEvent,
   getEventInstant,
@@ -39,12 +40,6 @@ export function createCheckInEvent(checkIn: CheckIn, context: ChangeContext): Ti
   );
 }
 
-function listCheckInEvents(records: RecordCollections, checkIn: CheckIn): TimelineEvent[] {
-  return eventsAdapter
-    .listOnDate(records.events, checkIn.date)
-    .filter(event => event.refId === checkIn.id);
-}
-
 /** Inserts a check-in with its event, or updates `existingCheckIn` and the date of its event. */
 export function planCheckInSave(
   records: RecordCollections,
@@ -62,7 +57,9 @@ export function planCheckInSave(
   const { now } = context;
   const eventDates = { localDate: fields.date, date: getEventInstant(fields.date, now) };
   const movedEvents =
-    fields.date === existingCheckIn.date ? [] : listCheckInEvents(records, existingCheckIn);
+    fields.date === existingCheckIn.date
+      ? []
+      : listReferringEvents(records.events, existingCheckIn.id, existingCheckIn.date);
   return {
     checkIns: [toUpdate(existingCheckIn, fields, now)],
     events: movedEvents.map(event => toUpdate(event, eventDates, now)),
@@ -74,8 +71,6 @@ export function planCheckInDeletion(
   checkIn: CheckIn,
   now: Date
 ): RecordChanges {
-  return {
-    checkIns: [toDelete(checkIn)],
-    ...planEventDeletion(listCheckInEvents(records, checkIn), records.appointments, now),
-  };
+  const events = listReferringEvents(records.events, checkIn.id, checkIn.date);
+  return { checkIns: [toDelete(checkIn)], ...planEventDeletion(events, records.appointments, now) };
 }

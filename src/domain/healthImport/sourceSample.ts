@@ -1,6 +1,6 @@
 import { createDailyAggregator } from '../samples/dailyAggregator';
 import type { DailySample } from '../samples/dailySample';
-import type { SignalType } from '../samples/healthSample';
+import { getDatingBound, type SignalType } from '../samples/healthSample';
 import { toLocalDate, type DateRange, type Instant } from '../time/localDate';
 
 /** One raw record, as the device's health store returns it. */
@@ -24,7 +24,7 @@ export function aggregateSourceSamples(
   for (const { type, origin, value, unit, start, end } of samples) {
     const startMs = Date.parse(start);
     const endMs = Date.parse(end);
-    const localDate = toLocalDate(new Date(type === 'sleep_duration' ? endMs : startMs));
+    const localDate = toLocalDate(new Date(getDatingBound(type, startMs, endMs)));
     aggregator.addReading({ type, origin, value, unit, startMs, endMs, localDate });
   }
   return aggregator

@@ -4,15 +4,14 @@ import {
   readBytes,
   readLatin1Head,
   sliceFile,
-  trackProgress,
   type ByteSource,
-  type ProgressHandler,
   type SeekableFile,
 } from './byteSource';
 import { readAppleHealth } from './formats/appleHealth';
 import { ImportError } from './ImportError';
 import type { ParsedImport } from './parsedImport';
 import { parseTextExport } from './parseTextExport';
+import { trackProgress, type ProgressHandler } from './trackProgress';
 import { listZipEntries } from './zip/zipDirectory';
 import { openZipEntry } from './zip/zipEntrySource';
 

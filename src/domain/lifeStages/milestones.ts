@@ -3,8 +3,9 @@ import { joinParts } from '@/utils/text';
 
 import type { Medication } from '../medications/medication';
 import { createMonthlyQuery } from '../records/monthlyQuery';
-import { eventsAdapter, type RecordCollections } from '../records/records';
+import { type RecordCollections } from '../records/records';
 import { compareEvents } from '../timeline/eventOrder';
+import { listReferringEvents } from '../timeline/eventQueries';
 import { resolveTimelineEntry, type EntrySources } from '../timeline/timelineEntry';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 
@@ -68,9 +69,7 @@ function listCourseMilestones(
   events: RecordCollections['events']
 ): Milestone[] {
   return listMedicationCourses(medication).map(course => {
-    const startEvent = eventsAdapter
-      .listOnDate(events, course.startDate)
-      .find(({ refId }) => refId === medication.id);
+    const [startEvent] = listReferringEvents(events, medication.id, course.startDate);
     return {
       key: `${medication.id} ${course.startDate}`,
       title: medication.name,

@@ -5,15 +5,12 @@ import {
   type ChangeContext,
   type RecordChanges,
 } from '../records/recordChanges';
-import { eventsAdapter, samplesAdapter, type RecordCollections } from '../records/records';
+import { samplesAdapter, type RecordCollections } from '../records/records';
 import { MANUAL_SOURCE_PREFIX, type HealthSample } from '../samples/healthSample';
 import type { Instant, LocalDate } from '../time/localDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
-import {
-  createTimelineEvent,
-  getEventInstant,
-  type TimelineEvent,
-} from '../timeline/timelineEvent';
+import { listReferringEvents } from '../timeline/eventQueries';
+import { createTimelineEvent, getEventInstant } from '../timeline/timelineEvent';
 
 import {
   DIASTOLIC_TYPE,
@@ -29,15 +26,6 @@ export interface MeasurementFields extends Pick<
 > {
   /** The sample type; for blood pressure, the systolic type. */
   type: string;
-}
-
-function listMeasurementEvents(
-  records: RecordCollections,
-  measurement: Measurement
-): TimelineEvent[] {
-  return eventsAdapter
-    .listOnDate(records.events, measurement.date)
-    .filter(event => event.refId === measurement.sampleId);
 }
 
 /** Returns a `start` after every other reading of `date`, which keeps pairs distinct and ordered. */
@@ -82,7 +70,9 @@ export function planMeasurementSave(
     body: formatMeasurement(fields),
     refId: sampleChange.after.id,
   };
-  const event = existingMeasurement && listMeasurementEvents(records, existingMeasurement)[0];
+  const event =
+    existingMeasurement &&
+    listReferringEvents(records.events, existingMeasurement.sampleId, existingMeasurement.date)[0];
 
   return {
     samples:
@@ -102,8 +92,9 @@ export function planMeasurementDeletion(
   measurement: Measurement,
   now: Date
 ): RecordChanges {
+  const events = listReferringEvents(records.events, measurement.sampleId, measurement.date);
   return {
     samples: measurement.samples.map(toDelete),
-    ...planEventDeletion(listMeasurementEvents(records, measurement), records.appointments, now),
+    ...planEventDeletion(events, records.appointments, now),
   };
 }

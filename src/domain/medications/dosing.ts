@@ -26,6 +26,11 @@ export function createDefaultRegimen(startDate: LocalDate): Regimen {
   };
 }
 
+/** One `doseUnit` as needed from `startDate`. */
+export function createAsNeededRegimen(startDate: LocalDate, doseUnit: string): Regimen {
+  return { ...createDefaultRegimen(startDate), doseUnit, scheduleType: 'prn', times: [] };
+}
+
 export function listDoseTimes(dosing: Dosing): LocalTime[] {
   return dosing.scheduleType === 'prn' ? [] : [...new Set(dosing.times)].sort();
 }

@@ -4,9 +4,9 @@ import type { Experiment } from '../experiments/experiment';
 import { toDelete, toUpdate, type RecordChanges } from '../records/recordChanges';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { planEventDeletion } from '../timeline/eventDeletion';
+import { listMedicationEvents } from '../timeline/eventQueries';
 
 import type { Medication } from './medication';
-import { listMedicationEvents } from './medicationEvents';
 import { listProductCheckIns } from './productCheckIns';
 
 /** A running benefit experiment has no ratings left to compare once its product is deleted. */

@@ -1,4 +1,3 @@
-import { createMonthlyQuery } from '../records/monthlyQuery';
 import {
   toInsert,
   toUpdate,
@@ -10,6 +9,7 @@ import type { DateFormatter } from '../time/dateFormatter';
 import { toLocalDate } from '../time/localDate';
 import { getCoveredRange } from '../timeline/approximateDate';
 import { planEventDeletion } from '../timeline/eventDeletion';
+import { listMedicationEvents } from '../timeline/eventQueries';
 import {
   createTimelineEvent,
   getEventInstant,
@@ -23,17 +23,6 @@ import { listRegimenChanges, type RegimenChange } from './regimenChanges';
 /** Event bodies contain times and weekdays, so their rules also need the formatter. */
 export interface EventContext extends ChangeContext {
   formatter: DateFormatter;
-}
-
-const listAllMedicationEvents = createMonthlyQuery((events: readonly TimelineEvent[]) =>
-  events.filter(event => event.kind === 'medication_change')
-);
-
-export function listMedicationEvents(
-  events: RecordCollections['events'],
-  medicationId: string
-): TimelineEvent[] {
-  return listAllMedicationEvents(events).filter(event => event.refId === medicationId);
 }
 
 export function createMedicationEvent(

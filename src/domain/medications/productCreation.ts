@@ -1,8 +1,8 @@
 import { toInsert, type ChangeContext, type RecordChanges } from '../records/recordChanges';
 import { toLocalDate } from '../time/localDate';
 
-import { createDefaultRegimen } from './dosing';
-import { createMedication, type Medication, type Regimen } from './medication';
+import { createAsNeededRegimen } from './dosing';
+import { createMedication, type Medication } from './medication';
 import { createMedicationEvent } from './medicationEvents';
 import { formatDose } from './regimenText';
 
@@ -11,12 +11,7 @@ export function planProductCreation(
   name: string,
   context: ChangeContext
 ): { medication: Medication; changes: RecordChanges } {
-  const regimen: Regimen = {
-    ...createDefaultRegimen(toLocalDate(context.now)),
-    doseUnit: 'dose',
-    scheduleType: 'prn',
-    times: [],
-  };
+  const regimen = createAsNeededRegimen(toLocalDate(context.now), 'dose');
   const medication = createMedication({ name, regimens: [regimen] }, context);
   const start = { date: regimen.startDate, description: `Started at ${formatDose(regimen)}` };
   return {

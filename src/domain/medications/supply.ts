@@ -3,9 +3,9 @@ import { iterateUnloggedDoses } from '../doses/upcomingDoses';
 import type { RecordCollections } from '../records/records';
 import { addLocalDays, toLocalDate, type LocalDate } from '../time/localDate';
 
+import { isCountableUnit } from './doseUnits';
 import type { Medication, Regimen } from './medication';
 import { getNearestRegimen, isMedicationActive } from './regimens';
-import { isCountableUnit } from './regimenText';
 
 const FORECAST_DAYS = 366;
 const LOW_SUPPLY_DAYS = 7;

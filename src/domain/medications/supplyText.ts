@@ -3,9 +3,9 @@ import { formatCount } from '@/utils/text';
 import type { DateFormatter } from '../time/dateFormatter';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 
+import { formatAmount, formatPluralUnit } from './doseUnits';
 import type { Regimen } from './medication';
 import { getNearestRegimen } from './regimens';
-import { formatAmount, formatPluralUnit } from './regimenText';
 import { getSupplyUnit, roundQuantity, type Supply } from './supply';
 
 /** "tablets", "doses of 100 µg" */

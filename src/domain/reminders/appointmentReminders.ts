@@ -1,11 +1,5 @@
-import type { Appointment } from '../appointments/appointment';
-import {
-  addLocalDays,
-  combineDateAndTime,
-  toLocalDate,
-  toLocalTime,
-  type Instant,
-} from '../time/localDate';
+import { getAppointmentDate, type Appointment } from '../appointments/appointment';
+import { addLocalDays, combineDateAndTime, toLocalTime, type Instant } from '../time/localDate';
 
 import type { Reminder } from './reminder';
 
@@ -23,7 +17,7 @@ export function planAppointmentReminders(
   return appointments
     .filter(appointment => needsAppointmentReminder(appointment, now))
     .map(({ id, at }) => {
-      const date = toLocalDate(new Date(at));
+      const date = getAppointmentDate({ at });
       return {
         id: `appointment/${id}`,
         kind: 'appointment',

@@ -27,6 +27,11 @@ export const SIGNAL_TYPES = [
 ] as const;
 export type SignalType = (typeof SIGNAL_TYPES)[number];
 
+/** Returns the bound whose day is the `localDate` of a sample of `type`. */
+export function getDatingBound<Bound>(type: string, start: Bound, end: Bound): Bound {
+  return type === 'sleep_duration' ? end : start;
+}
+
 export const MANUAL_SOURCE_PREFIX = 'manual:';
 
 export function isManualSample(sample: HealthSample): boolean {

@@ -1,4 +1,3 @@
-import { getMonthRecords } from '../records/monthlyCollection';
 import {
   toInsert,
   toUpdate,
@@ -7,7 +6,8 @@ import {
   type RecordChanges,
 } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
-import { getMonthKey, type LocalDate } from '../time/localDate';
+import { type LocalDate } from '../time/localDate';
+import { hasImportedEvent } from '../timeline/eventQueries';
 import { createTimelineEvent, type TimelineEvent } from '../timeline/timelineEvent';
 
 import { isTotalType, type DailySample } from './dailySample';
@@ -50,15 +50,12 @@ function planSampleChanges(
 }
 
 function planImportedEvents(
-  storedEvents: readonly TimelineEvent[],
+  storedEvents: RecordCollections['events'],
   dates: readonly LocalDate[],
   context: ChangeContext
 ): RecordChange<TimelineEvent>[] {
-  const datesWithEvent = new Set(
-    storedEvents.filter(event => event.kind === 'imported').map(event => event.localDate)
-  );
   return dates
-    .filter(date => !datesWithEvent.has(date))
+    .filter(date => !hasImportedEvent(storedEvents, date))
     .map(localDate =>
       toInsert(
         createTimelineEvent({ kind: 'imported', localDate, title: 'Imported signals' }, context)
@@ -76,12 +73,10 @@ export function planSampleImport(
   context: ChangeContext
 ): SampleCounts & { changes: Required<Pick<RecordChanges, 'samples' | 'events'>> } {
   const dates = Array.from(new Set(incomingSamples.map(sample => sample.localDate)));
-  const monthKeys = Array.from(new Set(dates.map(getMonthKey)));
-  const storedEvents = monthKeys.flatMap(key => getMonthRecords(records.events, key));
 
   const samples = planSampleChanges(records.samples, incomingSamples, context);
   return {
-    changes: { samples, events: planImportedEvents(storedEvents, dates, context) },
+    changes: { samples, events: planImportedEvents(records.events, dates, context) },
     importedCount: samples.length,
     skippedCount: incomingSamples.length - samples.length,
   };

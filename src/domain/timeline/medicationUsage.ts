@@ -1,6 +1,6 @@
 import { formatCount, joinParts } from '@/utils/text';
 
-import type { DoseLog } from '../doses/doseLog';
+import { doseLogSchema, type DoseLog } from '../doses/doseLog';
 import type { Regimen } from '../medications/medication';
 import { describeRegimen } from '../medications/regimenText';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
@@ -13,8 +13,6 @@ interface MedicationUsage {
   lines: string[];
 }
 
-const DOSE_STATUSES = ['taken', 'skipped', 'missed'] as const;
-
 function overlapsRange({ startDate, endDate }: Regimen, range: DateRange): boolean {
   return startDate <= range.toDate && (endDate === null || endDate >= range.fromDate);
 }
@@ -22,7 +20,7 @@ function overlapsRange({ startDate, endDate }: Regimen, range: DateRange): boole
 /** "2 doses taken · 1 dose skipped" */
 function describeLogs(logs: readonly DoseLog[]): string {
   return joinParts(
-    DOSE_STATUSES.map(status => {
+    doseLogSchema.shape.status.options.map(status => {
       const logCount = logs.filter(log => log.status === status).length;
       return logCount > 0 && `${formatCount(logCount, 'dose')} ${status}`;
     })

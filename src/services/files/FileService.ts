@@ -1,8 +1,4 @@
-export interface ChunkReader {
-  /** Resolves to the next bytes of the file, and to an empty array at its end. */
-  readChunk: () => Promise<Uint8Array>;
-  close: () => void;
-}
+import type { ByteReader } from '@/domain/imports/byteSource';
 
 export const READ_CHUNK_BYTES = 256 * 1024;
 
@@ -11,7 +7,7 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
-  openReader: (startOffset: number) => ChunkReader;
+  openReader: (startOffset: number) => ByteReader;
   /** Deletes the temporary copy. The original is untouched. */
   deleteCopy: () => void;
 }

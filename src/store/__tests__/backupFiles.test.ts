@@ -28,13 +28,19 @@ describe('readBackupFile', () => {
     await expect(readBackupFile(file)).rejects.toMatchObject({ code: 'not_utf8' });
   });
 
-  it('deletes the copy of a valid file and of an invalid one', async () => {
-    const files = [await buildBackupText({}), 'not JSON'].map(text =>
-      buildPickedFile(Buffer.from(text))
-    );
+  it('deletes the copy of a valid file', async () => {
+    const file = buildPickedFile(Buffer.from(await buildBackupText({})));
 
-    await Promise.allSettled(files.map(file => readBackupFile(file)));
+    await readBackupFile(file);
 
-    for (const file of files) expect(file.deleteCopy).toHaveBeenCalledTimes(1);
+    expect(file.deleteCopy).toHaveBeenCalledTimes(1);
+  });
+
+  it('deletes the copy of an invalid file', async () => {
+    const file = buildPickedFile(Buffer.from('not JSON'));
+
+    await expect(readBackupFile(file)).rejects.toMatchObject({ code: 'not_json' });
+
+    expect(file.deleteCopy).toHaveBeenCalledTimes(1);
   });
 });

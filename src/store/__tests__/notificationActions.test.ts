@@ -10,6 +10,7 @@ import { recordsChanged } from '../actions';
 import { recordDose } from '../thunks/doseThunks';
 
 const TITLE = 'Your 08:00 dose';
+const SLOT = { medicationIds: ['medication-1'], date: '2027-01-04', time: '08:00' };
 
 describe.each([
   ['absolute triggers', false],
@@ -131,20 +132,25 @@ describe.each([
     expect(await readStoredLogs()).toMatchObject([{ date: '2027-01-04', time: '23:55' }]);
   });
 
-  it('stores one log and cancels the snooze when Taken is tapped twice', async () => {
-    const { services, store, scheduler, readStoredLogs } =
-      await receiveReminder('2027-01-04T08:00');
-    await scheduler.pressNotification(TITLE, 'snooze');
-    services.clock.setNow('2027-01-04T08:03');
-    const slot = { medicationIds: ['medication-1'], date: '2027-01-04', time: '08:00' };
+  it('stores one log when Taken is tapped twice', async () => {
+    const { store, readStoredLogs } = await receiveReminder('2027-01-04T08:00');
 
     await Promise.all([
-      store.dispatch(recordDose(slot, 'taken')),
-      store.dispatch(recordDose(slot, 'taken')),
+      store.dispatch(recordDose(SLOT, 'taken')),
+      store.dispatch(recordDose(SLOT, 'taken')),
     ]);
-    await yieldToEventLoop();
 
     expect(await readStoredLogs()).toHaveLength(1);
+  });
+
+  it('cancels the snooze when the dose is recorded in the app', async () => {
+    const { services, store, scheduler } = await receiveReminder('2027-01-04T08:00');
+    await scheduler.pressNotification(TITLE, 'snooze');
+    services.clock.setNow('2027-01-04T08:03');
+
+    await store.dispatch(recordDose(SLOT, 'taken'));
+    await yieldToEventLoop();
+
     expect(await deliverNotifications(services, '2027-01-04T08:10')).toEqual([]);
   });
 

@@ -9,7 +9,7 @@ import { calculateSupply, listLowSupplies } from '@/domain/medications/supply';
 import { doseLogsAdapter } from '@/domain/records/records';
 import { getTrailingRange } from '@/domain/time/localDate';
 import { compareStrings } from '@/utils/collections';
-import { normalizeText } from '@/utils/text';
+import { compareNames } from '@/utils/text';
 
 import type { RootState } from '../rootReducer';
 
@@ -26,7 +26,7 @@ export const selectActiveMedications = createSelector(
   (medications, today) =>
     medications
       .filter(medication => isMedicationActive(medication, today))
-      .sort((left, right) => compareStrings(normalizeText(left.name), normalizeText(right.name)))
+      .sort((left, right) => compareNames(left.name, right.name))
 );
 
 /** The most recently stopped comes first. */

@@ -28,8 +28,7 @@ export function abandonExperiment(experiment: Experiment): SaveThunk {
 }
 
 export function deleteExperiment(experiment: Experiment): SaveThunk {
-  const changes = { experiments: [toDelete(experiment)] };
-  return saveChanges(changes, { message: 'Experiment deleted', isUndoable: true });
+  return saveUndoableChanges('Experiment deleted', () => ({ experiments: [toDelete(experiment)] }));
 }
 
 export function refreshExperiments(fromDate = MINIMUM_DATE): AppThunk<Promise<void>> {

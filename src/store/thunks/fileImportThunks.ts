@@ -4,6 +4,7 @@ import type { MoodRatings } from '@/domain/imports/moodRatings';
 import type { ParsedImport } from '@/domain/imports/parsedImport';
 import { readImportFile } from '@/domain/imports/readImportFile';
 import { invertChanges } from '@/domain/records/recordChanges';
+import type { ProgressListener } from '@/utils/slicedTask';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { recordsChanged } from '../actions';
@@ -18,7 +19,7 @@ const YIELD_INTERVAL_MS = 80;
 interface ReadOptions {
   signal: AbortSignal;
   /** First called with 0, once a file is picked. */
-  onProgress: (fraction: number) => void;
+  onProgress: ProgressListener;
 }
 
 /**

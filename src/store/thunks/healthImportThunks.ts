@@ -13,6 +13,7 @@ import type { SignalType } from '@/domain/samples/healthSample';
 import { planSampleImport, type SampleCounts } from '@/domain/samples/sampleImport';
 import { toLocalDate, type LocalDate } from '@/domain/time/localDate';
 import { raceWithTimeout } from '@/services/clock/raceWithTimeout';
+import type { ProgressListener } from '@/utils/slicedTask';
 
 import { slicesReplaced } from '../actions';
 import { selectIsAutomaticImportOn } from '../selectors/healthImportSelectors';
@@ -38,7 +39,7 @@ type ImportThunk = AppThunk<Promise<HealthImportResult>>;
 
 interface ImportOptions {
   omitsDeletedDays?: boolean;
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 function createResult(status: HealthImportResult['status']): HealthImportResult {
@@ -113,7 +114,7 @@ function runImport(request: HealthImportRequest, options: ImportOptions): Import
 /** Requests access to `request.types`, then imports those that were not denied. */
 export function importHealthSignals(
   request: HealthImportRequest,
-  onProgress?: ImportOptions['onProgress']
+  onProgress?: ProgressListener
 ): ImportThunk {
   return async (dispatch, _getState, { health }) => {
     const statusByType = await health.requestAccess(request.types).catch(() => null);

@@ -6,25 +6,20 @@ import {
 
 import { selectMeasurementById } from '../selectors/measurementSelectors';
 
-import { getChangeContext } from './changeContext';
-import { saveChanges, type SaveThunk } from './saveThunks';
+import { type SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
 /** Updates the measurement with `sampleId`, or inserts one when `sampleId` is omitted. */
 export function saveMeasurement(fields: MeasurementFields, sampleId?: string): SaveThunk {
-  return (dispatch, getState, services) => {
-    const state = getState();
-    const measurement = selectMeasurementById(state, sampleId);
-    const changes = planMeasurementSave(state, measurement, fields, getChangeContext(services));
-    return dispatch(saveChanges(changes, { message: 'Measurement saved', isUndoable: true }));
-  };
+  return saveUndoableChanges('Measurement saved', (state, context) =>
+    planMeasurementSave(state, selectMeasurementById(state, sampleId), fields, context)
+  );
 }
 
 /** Deletes the samples and the timeline event of the measurement with `sampleId`. */
 export function deleteMeasurement(sampleId: string): SaveThunk {
-  return (dispatch, getState, { clock }) => {
-    const state = getState();
+  return saveUndoableChanges('Measurement deleted', (state, { now }) => {
     const measurement = selectMeasurementById(state, sampleId);
-    const changes = measurement ? planMeasurementDeletion(state, measurement, clock.getNow()) : {};
-    return dispatch(saveChanges(changes, { message: 'Measurement deleted', isUndoable: true }));
-  };
+    return measurement ? planMeasurementDeletion(state, measurement, now) : {};
+  });
 }

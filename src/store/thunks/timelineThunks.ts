@@ -11,18 +11,17 @@ import type { TimelineEvent } from '@/domain/timeline/timelineEvent';
 import { importedDayDeleted } from '../slices/deviceSlice';
 
 import { deleteAppointment } from './appointmentThunks';
-import { getChangeContext } from './changeContext';
 import { deleteCheckIn } from './checkInThunks';
 import { deleteMeasurement } from './measurementThunks';
 import { saveChanges, type SaveThunk } from './saveThunks';
+import { saveUndoableChanges } from './saveUndoableChanges';
 
 /** Saves a note or the start of a life stage, as a new event or over `existingEvent`. */
 export function saveEvent(fields: EditableEventFields, existingEvent?: TimelineEvent): SaveThunk {
-  return (dispatch, _getState, services) => {
-    const changes = planEventSave(existingEvent, fields, getChangeContext(services));
-    const message = fields.startsLifeStage ? 'Life stage saved' : 'Note saved';
-    return dispatch(saveChanges(changes, { message, isUndoable: true }));
-  };
+  const message = fields.startsLifeStage ? 'Life stage saved' : 'Note saved';
+  return saveUndoableChanges(message, (_state, context) =>
+    planEventSave(existingEvent, fields, context)
+  );
 }
 
 export function setEventFlag(event: TimelineEvent, flagged: boolean): SaveThunk {

@@ -12,9 +12,9 @@ import {
 import type { DoseDraft, DoseValues } from '@/domain/doses/doseForm';
 import { doseLogSchema } from '@/domain/doses/doseLog';
 import { DOSE_STATUS_LABELS } from '@/domain/doses/doseLogText';
+import { formatPluralUnit } from '@/domain/medications/doseUnits';
 import type { Medication } from '@/domain/medications/medication';
 import { getNearestRegimen } from '@/domain/medications/regimens';
-import { formatPluralUnit } from '@/domain/medications/regimenText';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { selectToday } from '@/store/selectors/sessionSelectors';
 

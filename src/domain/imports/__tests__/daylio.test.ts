@@ -1,7 +1,6 @@
-import { buildImportedDay, buildParsedImport, readImportFixture } from '@tests/support/importFiles';
+import { readImportFixture } from '@tests/support/importFiles';
 
 import { parseDaylio } from '../formats/daylio';
-import { calculateDayMood, listCustomMoods } from '../moodRatings';
 
 function findDay(date: string) {
   return parseDaylio(readImportFixture('daylio.csv'))?.days.find(day => day.date === date);
@@ -29,30 +28,5 @@ describe('parseDaylio', () => {
     expect(parseDaylio('full_date,mood\n2027-01-05, Good ')?.days).toMatchObject([
       { moodLabels: ['good'] },
     ]);
-  });
-});
-
-describe('listCustomMoods', () => {
-  it('lists the moods without a default rating, most used first', () => {
-    const day = buildImportedDay({ moodLabels: ['constructor', 'good', 'foggy', 'foggy'] });
-
-    expect(listCustomMoods(buildParsedImport({ days: [day] }))).toEqual([
-      { label: 'foggy', entryCount: 2 },
-      { label: 'constructor', entryCount: 1 },
-    ]);
-  });
-});
-
-describe('calculateDayMood', () => {
-  it('averages the moods of a day', () => {
-    expect(calculateDayMood(['meh', 'rad'], new Map())).toBe(4);
-  });
-
-  it('uses the assigned rating of a custom mood', () => {
-    expect(calculateDayMood(['foggy'], new Map([['foggy', 2]]))).toBe(2);
-  });
-
-  it('gives no rating to an unmapped custom mood', () => {
-    expect(calculateDayMood(['foggy'], new Map())).toBeNull();
   });
 });

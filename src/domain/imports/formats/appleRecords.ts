@@ -2,7 +2,7 @@ import { splitIdentifier } from '@/utils/identifiers';
 
 import { createDailyAggregator } from '../../samples/dailyAggregator';
 import type { SignalReading } from '../../samples/dailySample';
-import { SAMPLE_FLOWS, type SignalType } from '../../samples/healthSample';
+import { getDatingBound, SAMPLE_FLOWS, type SignalType } from '../../samples/healthSample';
 import { parseIsoDatePrefix } from '../isoDate';
 import { memoizeByText } from '../memoizeByText';
 import { createOmissionLog } from '../omissions';
@@ -71,9 +71,7 @@ export function createAppleRecordCollector() {
     const quantity = parseQuantity(type, value, unit);
     const startMs = parseTimestamp(startDate);
     const endMs = parseTimestamp(endDate);
-    const localDate = parseLocalDate(
-      (type === 'sleep_duration' ? endDate : startDate).slice(0, 10)
-    );
+    const localDate = parseLocalDate(getDatingBound(type, startDate, endDate).slice(0, 10));
 
     if (NOT_ASLEEP_VALUE.test(value)) {
       addOmission('unsupported_type', 'time in bed or awake');

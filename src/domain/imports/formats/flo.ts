@@ -8,7 +8,7 @@ import { toSymptomName } from '../symptomNames';
 
 import { listObjects, toText } from './jsonValues';
 
-/** A longer span is a period that was never closed; expanding it would create false bleeding days. */
+/** A longer span is an unclosed period; expanding it would create false bleeding days. */
 const MAX_PERIOD_DAYS = 60;
 /** The subcategory that Flo stores under `Symptom` for a day without symptoms. */
 const NO_SYMPTOM_SUBCATEGORY = 'FeelGood';

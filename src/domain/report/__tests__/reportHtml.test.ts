@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DISCLAIMER_TEXT } from '@/constants/disclaimer';
-import { summarizeRecords, TEN_DAY_DIARY } from '@/domain/summary/__tests__/tenDayDiary';
+import { summarizeRecords, TEN_DAY_RECORDS } from '@/domain/summary/__tests__/tenDayRecords';
 import type { Summary } from '@/domain/summary/summary';
 import {
   britishFormatter,
@@ -11,7 +11,6 @@ import {
   buildMedication,
 } from '@tests/support/builders';
 
-import { getPageLayout } from '../pageLayout';
 import { renderReportHtml } from '../reportHtml';
 
 function renderSummary(summary: Summary, personName = ''): string {
@@ -41,7 +40,7 @@ function renderWithText(text: string): string {
 }
 
 describe('renderReportHtml', () => {
-  const html = renderSummary(summarizeRecords(TEN_DAY_DIARY));
+  const html = renderSummary(summarizeRecords(TEN_DAY_RECORDS));
 
   it('prints both the quantity and the strength of a dose', () => {
     expect(html).toContain('1 patch (50 µg/24 h), every day');
@@ -73,16 +72,5 @@ describe('renderReportHtml', () => {
         expect(listTags(renderWithText(text))).toEqual(expectedTags);
       })
     );
-  });
-});
-
-describe('getPageLayout', () => {
-  it.each([
-    { regionCode: 'GB', width: 595, height: 842 },
-    { regionCode: null, width: 595, height: 842 },
-    { regionCode: 'US', width: 612, height: 792 },
-    { regionCode: 'CA', width: 612, height: 792 },
-  ])('returns $width × $height for regionCode $regionCode', ({ regionCode, ...expectedSize }) => {
-    expect(getPageLayout(regionCode)).toMatchObject(expectedSize);
   });
 });

@@ -1,7 +1,7 @@
 import { buildCheckIn, buildEvent } from '@tests/support/builders';
 import { buildFlowCheckIns } from '@tests/support/historyBuilders';
 
-import { listLabels, listRows, summarizeRecords } from './tenDayDiary';
+import { listLabels, listRows, summarizeRecords } from './tenDayRecords';
 
 const buildStageStart = (localDate: string, lifeStage: string) =>
   buildEvent({ localDate, lifeStage, startsLifeStage: true });

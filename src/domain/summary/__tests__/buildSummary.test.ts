@@ -1,7 +1,7 @@
-import { listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
+import { listRows, summarizeRecords, TEN_DAY_RECORDS } from './tenDayRecords';
 
 describe('buildSummary', () => {
-  const summary = summarizeRecords(TEN_DAY_DIARY);
+  const summary = summarizeRecords(TEN_DAY_RECORDS);
 
   it('reports the life stage and the days with a daily check-in', () => {
     expect(listRows(summary, 'overview')).toEqual([

@@ -1,6 +1,6 @@
 import { buildAppointment, buildEvent } from '@tests/support/builders';
 
-import { listLabels, listRows, summarizeRecords } from './tenDayDiary';
+import { listLabels, listRows, summarizeRecords } from './tenDayRecords';
 
 describe('entry sections', () => {
   it('lists a chosen entry from outside the range at its own precision', () => {

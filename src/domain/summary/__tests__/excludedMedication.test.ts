@@ -1,6 +1,6 @@
 import { buildAppointment, buildCheckIn, buildEvent } from '@tests/support/builders';
 
-import { listLabels, listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
+import { listLabels, listRows, summarizeRecords, TEN_DAY_RECORDS } from './tenDayRecords';
 
 describe('an excluded medication', () => {
   const productCheckIn = buildCheckIn({ type: 'product', medicationId: 'patch', benefit: 2 });
@@ -12,7 +12,7 @@ describe('an excluded medication', () => {
     buildEvent({ title: 'Fainted', flagged: true }),
   ];
   const summary = summarizeRecords(
-    { ...TEN_DAY_DIARY, events, checkIns: [...TEN_DAY_DIARY.checkIns, productCheckIn] },
+    { ...TEN_DAY_RECORDS, events, checkIns: [...TEN_DAY_RECORDS.checkIns, productCheckIn] },
     {
       excludedMedicationIds: ['patch'],
       appointment: buildAppointment({ eventIds: ['change'], questions: ['More estradiol?'] }),
@@ -49,7 +49,7 @@ describe('an excluded medication', () => {
   it('is not named by the title of the appointment', () => {
     const appointment = buildAppointment({ clinicianType: 'GP, estradiol review' });
 
-    const { appointmentText } = summarizeRecords(TEN_DAY_DIARY, {
+    const { appointmentText } = summarizeRecords(TEN_DAY_RECORDS, {
       excludedMedicationIds: ['patch'],
       appointment,
     });
@@ -61,7 +61,7 @@ describe('an excluded medication', () => {
     const stageEvent = buildEvent({ lifeStage: 'On estradiol', startsLifeStage: true });
 
     const stagedSummary = summarizeRecords(
-      { ...TEN_DAY_DIARY, events: [stageEvent] },
+      { ...TEN_DAY_RECORDS, events: [stageEvent] },
       { excludedMedicationIds: ['patch'] }
     );
 

@@ -1,11 +1,11 @@
 import { buildCheckIn, buildEvent, buildMedication, buildSample } from '@tests/support/builders';
 import { buildManualSample } from '@tests/support/historyBuilders';
 
-import { listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
+import { listRows, summarizeRecords, TEN_DAY_RECORDS } from './tenDayRecords';
 
 describe('an excluded section', () => {
   const summarizeWithout = (...excludedSectionKeys: string[]) =>
-    summarizeRecords(TEN_DAY_DIARY, { excludedSectionKeys });
+    summarizeRecords(TEN_DAY_RECORDS, { excludedSectionKeys });
 
   it('removes bleeding from the chart and the pain figures too', () => {
     expect(JSON.stringify(summarizeWithout('bleeding'))).not.toMatch(/bleeding/i);

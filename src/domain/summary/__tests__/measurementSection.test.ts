@@ -1,6 +1,6 @@
 import { buildSample } from '@tests/support/builders';
 
-import { listRows, summarizeRecords } from './tenDayDiary';
+import { listRows, summarizeRecords } from './tenDayRecords';
 
 describe('measurement section', () => {
   it('averages an imported signal over the days that have it', () => {

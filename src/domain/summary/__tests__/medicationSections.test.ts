@@ -1,12 +1,12 @@
 import { buildDoseLog, buildMedication, buildRegimen } from '@tests/support/builders';
 
-import { listLabels, listRows, summarizeRecords, TEN_DAY_DIARY } from './tenDayDiary';
+import { listLabels, listRows, summarizeRecords, TEN_DAY_RECORDS } from './tenDayRecords';
 
 describe('medication sections', () => {
   it('shows the dose in force at the end of a past range', () => {
     const range = { fromDate: '2027-01-01', toDate: '2027-01-05' };
 
-    const [row] = listRows(summarizeRecords(TEN_DAY_DIARY, { range }), 'medications');
+    const [row] = listRows(summarizeRecords(TEN_DAY_RECORDS, { range }), 'medications');
 
     expect(row?.[1]).toContain('25 µg/24 h');
   });

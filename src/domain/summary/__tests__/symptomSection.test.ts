@@ -1,6 +1,6 @@
 import { buildCheckIn, buildMedication } from '@tests/support/builders';
 
-import { listRows, summarizeRecords } from './tenDayDiary';
+import { listRows, summarizeRecords } from './tenDayRecords';
 
 describe('symptom section', () => {
   const symptoms = [{ name: 'Nausea', severity: 2 }];

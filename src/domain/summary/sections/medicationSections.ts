@@ -1,5 +1,5 @@
 import { compareStrings } from '@/utils/collections';
-import { joinParts, normalizeText } from '@/utils/text';
+import { compareNames, joinParts } from '@/utils/text';
 
 import { formatCourseDate } from '../../medications/courseDates';
 import type { Medication } from '../../medications/medication';
@@ -103,9 +103,7 @@ function buildCourseTable(
 export function buildActiveMedicationSection(context: SummaryContext): SectionContent {
   const courses = listCourses(context)
     .filter(course => !course.stop)
-    .sort((left, right) =>
-      compareStrings(normalizeText(left.medication.name), normalizeText(right.medication.name))
-    );
+    .sort((left, right) => compareNames(left.medication.name, right.medication.name));
   return buildCourseTable('Active medications', courses, context);
 }
 

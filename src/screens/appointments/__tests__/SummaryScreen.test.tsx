@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEN_DAY_DIARY } from '@/domain/summary/__tests__/tenDayDiary';
+import { TEN_DAY_RECORDS } from '@/domain/summary/__tests__/tenDayRecords';
 import { createFakeServices } from '@dev/services.fake';
 import { buildAppointment } from '@tests/support/builders';
 import {
@@ -14,7 +14,7 @@ import { renderApp } from '@tests/support/renderApp';
 
 async function openSummary(services = createFakeServices()) {
   const appointments = [buildAppointment({ at: '2026-12-01T09:00:00.000Z', status: 'done' })];
-  await renderApp({ services, records: { ...TEN_DAY_DIARY, appointments } });
+  await renderApp({ services, records: { ...TEN_DAY_RECORDS, appointments } });
   await openTab('Appointments');
   await pressButton(/^Health summary/);
 }

@@ -42,22 +42,34 @@ describe('deviceFileService', () => {
     expect(pickedFile).toMatchObject({ name: 'backup.json', sizeBytes: 5 });
   });
 
-  it('deletes a picked copy, and tolerates one that is already gone', async () => {
+  it('deletes a picked copy', async () => {
     const file = createCachedFile('DocumentPicker');
     const pickedFile = await pickCachedFile(file);
 
-    pickedFile?.deleteCopy();
     pickedFile?.deleteCopy();
 
     expect(file.exists).toBe(false);
   });
 
-  it('writes the parts in order, over an earlier export of the same name', async () => {
-    await shareParts(['earlier']);
+  it('does not throw for a picked copy that is already deleted', async () => {
+    const pickedFile = await pickCachedFile(createCachedFile('DocumentPicker'));
+    pickedFile?.deleteCopy();
 
+    expect(pickedFile?.deleteCopy).not.toThrow();
+  });
+
+  it('writes the parts in order', async () => {
     const file = await shareParts(['50 ', 'µg']);
 
     expect(await file.text()).toBe('50 µg');
+  });
+
+  it('overwrites an earlier export of the same name', async () => {
+    await shareParts(['earlier']);
+
+    const file = await shareParts(['later']);
+
+    expect(await file.text()).toBe('later');
   });
 
   it('shares the cached file with its MIME type', async () => {

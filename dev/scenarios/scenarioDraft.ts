@@ -11,7 +11,7 @@ import {
 import { createRandom } from './random';
 
 /** Holds the records of a scenario while it is being written. Equal seeds give equal records. */
-export function createDiary(now: Date, seed: number) {
+export function createScenarioDraft(now: Date, seed: number) {
   const random = createRandom(seed);
   const today = toLocalDate(now);
   return {
@@ -28,4 +28,4 @@ export function createDiary(now: Date, seed: number) {
   };
 }
 
-export type Diary = ReturnType<typeof createDiary>;
+export type ScenarioDraft = ReturnType<typeof createScenarioDraft>;

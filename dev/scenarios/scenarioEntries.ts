@@ -10,7 +10,7 @@ import type { DatePrecision } from '@/domain/time/dateFormatter';
 import { combineDateAndTime, type LocalDate, type LocalTime } from '@/domain/time/localDate';
 import { createTimelineEvent, type TimelineEvent } from '@/domain/timeline/timelineEvent';
 
-import type { Diary } from './diary';
+import type { ScenarioDraft } from './scenarioDraft';
 
 const PERIOD_FLOWS: readonly Flow[] = ['medium', 'heavy', 'medium', 'light', 'light'];
 
@@ -26,16 +26,16 @@ export function listCycleDayIndexes(dayCount: number, drawCycleLength: () => num
   return indexes.slice(0, dayCount);
 }
 
-export function addCheckIn(diary: Diary, fields: CheckInFields): void {
-  const context = diary.getContext(fields.date, '21:15');
+export function addCheckIn(draft: ScenarioDraft, fields: CheckInFields): void {
+  const context = draft.getContext(fields.date, '21:15');
   const checkIn = createCheckIn(fields, context);
-  diary.records.checkIns.push(checkIn);
-  diary.records.events.push(createCheckInEvent(checkIn, context));
+  draft.records.checkIns.push(checkIn);
+  draft.records.events.push(createCheckInEvent(checkIn, context));
 }
 
 /** `dateText` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`, which sets the precision. */
 export function addNote(
-  diary: Diary,
+  draft: ScenarioDraft,
   dateText: string,
   title: string,
   fields: Partial<TimelineEvent> = {}
@@ -45,23 +45,27 @@ export function addNote(
   const datePrecision = precisions[dateText.split('-').length - 1] ?? 'day';
   const event = createTimelineEvent(
     { kind: 'note', localDate, datePrecision, title, ...fields },
-    diary.getContext(localDate)
+    draft.getContext(localDate)
   );
-  diary.records.events.push(event);
+  draft.records.events.push(event);
   return event;
 }
 
-export function addLifeStage(diary: Diary, dateText: string, lifeStage: LifeStageName): void {
-  addNote(diary, dateText, lifeStage, { lifeStage, startsLifeStage: true });
+export function addLifeStage(
+  draft: ScenarioDraft,
+  dateText: string,
+  lifeStage: LifeStageName
+): void {
+  addNote(draft, dateText, lifeStage, { lifeStage, startsLifeStage: true });
 }
 
 export function addAppointment(
-  diary: Diary,
+  draft: ScenarioDraft,
   date: LocalDate,
   time: LocalTime,
   fields: Pick<Appointment, 'clinicianType'> & Partial<Appointment>
 ): void {
-  const context = diary.getContext(date, time);
+  const context = draft.getContext(date, time);
   const appointment: Appointment = {
     id: context.createId(),
     updatedAt: context.now.toISOString(),
@@ -70,12 +74,12 @@ export function addAppointment(
     questions: [],
     eventIds: [],
     outcome: '',
-    status: date < diary.today ? 'done' : 'planned',
-    reminderOn: date > diary.today,
+    status: date < draft.today ? 'done' : 'planned',
+    reminderOn: date > draft.today,
     ...fields,
   };
-  diary.records.appointments.push(appointment);
-  diary.records.events.push(
+  draft.records.appointments.push(appointment);
+  draft.records.events.push(
     createTimelineEvent(
       {
         kind: 'appointment',

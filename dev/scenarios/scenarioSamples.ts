@@ -2,12 +2,16 @@ import { MANUAL_SOURCE_PREFIX, type HealthSample } from '@/domain/samples/health
 import type { LocalDate } from '@/domain/time/localDate';
 import { createTimelineEvent } from '@/domain/timeline/timelineEvent';
 
-import type { Diary } from './diary';
+import type { ScenarioDraft } from './scenarioDraft';
 
 type Quantity = Pick<HealthSample, 'type' | 'value' | 'unit'>;
 
-function createSample(diary: Diary, localDate: LocalDate, quantity: Quantity): HealthSample {
-  const { now, createId } = diary.getContext(localDate);
+function createSample(
+  draft: ScenarioDraft,
+  localDate: LocalDate,
+  quantity: Quantity
+): HealthSample {
+  const { now, createId } = draft.getContext(localDate);
   const start = now.toISOString();
   return {
     id: createId(),
@@ -22,41 +26,41 @@ function createSample(diary: Diary, localDate: LocalDate, quantity: Quantity): H
 
 /** Adds a day of steps, sleep and resting heart rate, followed by `extraQuantities`. */
 export function addImportedDay(
-  diary: Diary,
+  draft: ScenarioDraft,
   localDate: LocalDate,
   extraQuantities: readonly Quantity[] = []
 ): void {
-  const { drawInteger } = diary.random;
+  const { drawInteger } = draft.random;
   const quantities: Quantity[] = [
     { type: 'steps', value: drawInteger(3200, 12400), unit: 'count' },
     { type: 'sleep_duration', value: drawInteger(320, 490), unit: 'min' },
     { type: 'resting_heart_rate', value: drawInteger(59, 68), unit: 'bpm' },
     ...extraQuantities,
   ];
-  diary.records.samples.push(
-    ...quantities.map(quantity => createSample(diary, localDate, quantity))
+  draft.records.samples.push(
+    ...quantities.map(quantity => createSample(draft, localDate, quantity))
   );
-  diary.records.events.push(
+  draft.records.events.push(
     createTimelineEvent(
       { kind: 'imported', localDate, title: 'Imported signals' },
-      diary.getContext(localDate)
+      draft.getContext(localDate)
     )
   );
 }
 
 export function addMeasurement(
-  diary: Diary,
+  draft: ScenarioDraft,
   localDate: LocalDate,
   title: string,
   quantity: Quantity
 ): void {
-  const sample = createSample(diary, localDate, quantity);
+  const sample = createSample(draft, localDate, quantity);
   const body = `${quantity.value} ${quantity.unit}`;
-  diary.records.samples.push({ ...sample, sourceId: `${MANUAL_SOURCE_PREFIX}${sample.id}` });
-  diary.records.events.push(
+  draft.records.samples.push({ ...sample, sourceId: `${MANUAL_SOURCE_PREFIX}${sample.id}` });
+  draft.records.events.push(
     createTimelineEvent(
       { kind: 'note', localDate, title, body, refId: sample.id },
-      diary.getContext(localDate)
+      draft.getContext(localDate)
     )
   );
 }

@@ -13,7 +13,7 @@ import { addLocalDays, type LocalDate, type LocalTime } from '@/domain/time/loca
 
 import { BRITISH_PREFERENCES } from '../systemSettings.fake';
 
-import type { Diary } from './diary';
+import type { ScenarioDraft } from './scenarioDraft';
 
 /** Each step inherits the fields that it omits from the step before. */
 type RegimenStep = Pick<Regimen, 'startDate'> & Partial<Regimen>;
@@ -36,7 +36,7 @@ function buildRegimens(steps: readonly RegimenStep[]): Regimen[] {
 }
 
 export function addMedication(
-  diary: Diary,
+  draft: ScenarioDraft,
   fields: Pick<Medication, 'name'> & Partial<Medication>,
   steps: readonly [RegimenStep, ...RegimenStep[]]
 ): Medication {
@@ -49,45 +49,49 @@ export function addMedication(
       regimens,
       ...fields,
     },
-    diary.getContext(steps[0].startDate, '00:00')
+    draft.getContext(steps[0].startDate, '00:00')
   );
   for (const change of listRegimenChanges(medication, formatter)) {
-    diary.records.events.push(
-      createMedicationEvent(medication, change, diary.getContext(change.date))
+    draft.records.events.push(
+      createMedicationEvent(medication, change, draft.getContext(change.date))
     );
   }
-  diary.records.medications.push(medication);
+  draft.records.medications.push(medication);
   return medication;
 }
 
-function drawDoseStatus({ random }: Diary): DoseStatus {
+function drawDoseStatus({ random }: ScenarioDraft): DoseStatus {
   if (random.drawBoolean(0.95)) return 'taken';
   return random.drawBoolean(0.5) ? 'skipped' : 'missed';
 }
 
 /** Logs every dose of `medication` from `fromDate` up to now, most of them as taken. */
-export function addScheduledLogs(diary: Diary, medication: Medication, fromDate: LocalDate): void {
+export function addScheduledLogs(
+  draft: ScenarioDraft,
+  medication: Medication,
+  fromDate: LocalDate
+): void {
   for (const dose of listScheduledDoses(
     { ...medication, status: 'active' },
     fromDate,
-    diary.today
+    draft.today
   )) {
-    const now = addMinutes(new Date(dose.scheduledAt), diary.random.drawInteger(1, 25));
-    if (now > diary.now) return;
-    const status = dose.date === diary.today ? 'taken' : drawDoseStatus(diary);
-    diary.records.doseLogs.push(
-      createDoseLog(dose, status, { now, createId: diary.random.drawUuid })
+    const now = addMinutes(new Date(dose.scheduledAt), draft.random.drawInteger(1, 25));
+    if (now > draft.now) return;
+    const status = dose.date === draft.today ? 'taken' : drawDoseStatus(draft);
+    draft.records.doseLogs.push(
+      createDoseLog(dose, status, { now, createId: draft.random.drawUuid })
     );
   }
 }
 
 export function addAsNeededLog(
-  diary: Diary,
+  draft: ScenarioDraft,
   medication: Medication,
   date: LocalDate,
   time: LocalTime
 ): void {
   const amount = getNearestRegimen(medication, date).doseAmount;
   const dose = { medicationId: medication.id, date, time, amount, scheduledAt: null };
-  diary.records.doseLogs.push(createDoseLog(dose, 'taken', diary.getContext(date, time)));
+  draft.records.doseLogs.push(createDoseLog(dose, 'taken', draft.getContext(date, time)));
 }

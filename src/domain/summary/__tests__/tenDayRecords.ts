@@ -97,9 +97,9 @@ const events = [
 ];
 
 /** 1 to 10 January 2027, with a few records on either side of that range. */
-export const TEN_DAY_DIARY = { medications, doseLogs, checkIns, samples, events };
+export const TEN_DAY_RECORDS = { medications, doseLogs, checkIns, samples, events };
 
-/** The range defaults to the ten days of `TEN_DAY_DIARY`. */
+/** The range defaults to the ten days of `TEN_DAY_RECORDS`. */
 export function summarizeRecords(
   records: Partial<RecordArrays>,
   request: Partial<SummaryRequest> = {}
