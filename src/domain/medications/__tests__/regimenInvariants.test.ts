@@ -72,7 +72,7 @@ function applyEdit(editor: MedicationEditor, { kind, date, time, fields, dates }
   }
 }
 
-/** Runs `assertInvariant` after each edit of random sequences. Edits that a form refuses are skipped. */
+/** Runs `assertInvariant` after each edit of random sequences. Invalid edits are skipped. */
 function assertAfterEveryEdit(assertInvariant: (editor: MedicationEditor) => void): Promise<void> {
   return fc.assert(
     fc.asyncProperty(fc.array(editArbitrary, { minLength: 10, maxLength: 25 }), async edits => {

@@ -3,6 +3,8 @@ import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/common';
+import { ServicesContext } from '@/hooks/useServices';
+import { createFakeServices } from '@dev/services.fake';
 import { pressButton, runAndSettle } from '@tests/support/interactions';
 
 import { DeviceDatePicker } from '../DeviceDatePicker';
@@ -28,15 +30,17 @@ function getNativeProps() {
 function renderPicker() {
   const handlePick = jest.fn();
   render(
-    <DeviceDatePicker
-      mode="date"
-      title="Date"
-      value={BOUNDS.maximumDate}
-      {...BOUNDS}
-      onPick={handlePick}
-    >
-      {openPicker => <Button label="Open" onPress={openPicker} />}
-    </DeviceDatePicker>
+    <ServicesContext value={createFakeServices()}>
+      <DeviceDatePicker
+        mode="date"
+        title="Date"
+        value={BOUNDS.maximumDate}
+        {...BOUNDS}
+        onPick={handlePick}
+      >
+        {openPicker => <Button label="Open" onPress={openPicker} />}
+      </DeviceDatePicker>
+    </ServicesContext>
   );
   return handlePick;
 }
