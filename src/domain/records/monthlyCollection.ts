@@ -40,6 +40,21 @@ export function getMonthRecords<Item>(
   return collection.byMonth[monthKey] ?? EMPTY_MONTH;
 }
 
+/** Finds by binary search the index after the leading items for which `isLeading` is true. */
+function findPartitionIndex<Item>(
+  items: readonly Item[],
+  isLeading: (item: Item) => boolean
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isLeading(items[middleIndex] as Item)) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
 /** Creates the operations on a collection whose records are dated by `getDate`. */
 export function createMonthlyAdapter<Item extends BaseRecord>(
   getDate: (record: Item) => LocalDate
@@ -118,8 +133,10 @@ export function createMonthlyAdapter<Item extends BaseRecord>(
     },
 
     listOnDate(collection: Collection, date: LocalDate): Item[] {
-      return getMonthRecords(collection, getMonthKey(date)).filter(
-        record => getDate(record) === date
+      const records = getMonthRecords(collection, getMonthKey(date));
+      return records.slice(
+        findPartitionIndex(records, record => getDate(record) < date),
+        findPartitionIndex(records, record => getDate(record) <= date)
       );
     },
 

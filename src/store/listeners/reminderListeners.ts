@@ -25,7 +25,7 @@ export function registerReminderListeners(startListening: StartListening): void 
       appOpened.match(action) ||
       selectReminderSources(previousState) !== selectReminderSources(state),
     effect: async (_action, { dispatch }) => {
-      // Her change is rendered and its write is started before planning takes the thread.
+      // The state change is rendered and its write is started before planning takes the thread.
       await yieldToEventLoop();
       await dispatch(reconcileReminders());
     },

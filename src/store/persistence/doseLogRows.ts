@@ -22,10 +22,11 @@ export interface DoseLogTable {
 export function encodeDoseLogs(doseLogs: readonly DoseLog[]): DoseLogTable {
   const medicationIds: string[] = [];
   const rows = doseLogs.map((log): DoseLogRow => {
-    if (!medicationIds.includes(log.medicationId)) medicationIds.push(log.medicationId);
+    let medicationIndex = medicationIds.indexOf(log.medicationId);
+    if (medicationIndex < 0) medicationIndex = medicationIds.push(log.medicationId) - 1;
     return [
       log.id,
-      medicationIds.indexOf(log.medicationId),
+      medicationIndex,
       log.date,
       log.time,
       log.scheduledAt,

@@ -19,11 +19,12 @@ interface StorageEngine extends Storage {
 export function createStorageEngine(
   storage: KeyValueStorage,
   snapshot: StorageSnapshot,
-  onWriteSettled: (hasFailed: boolean) => void
+  onFailureChange: (hasFailed: boolean) => void
 ): StorageEngine {
   const { writeState, eraseStorage } = createStateWriter(storage, snapshot);
   let stagedState = snapshot.state;
   let isEraseRequested = false;
+  let hasLastWriteFailed = false;
 
   async function writeStagedState(): Promise<void> {
     // A failed erase is not retried: by then the storage could hold new records.
@@ -40,10 +41,12 @@ export function createStorageEngine(
     try {
       await writeStagedState();
     } catch (error) {
-      onWriteSettled(true);
+      hasLastWriteFailed = true;
+      onFailureChange(true);
       throw error;
     }
-    onWriteSettled(false);
+    if (hasLastWriteFailed) onFailureChange(false);
+    hasLastWriteFailed = false;
   });
 
   return {
@@ -54,7 +57,7 @@ export function createStorageEngine(
     },
     getItem: () => Promise.resolve(stagedState),
     setItem(_key, state: PersistedState) {
-      // redux-persist mutates `state` after this call. Failures are reported to `onWriteSettled`.
+      // redux-persist mutates `state` after this call. Failures are reported to `onFailureChange`.
       stagedState = { ...state };
       return commitStagedState().catch(() => undefined);
     },

@@ -63,6 +63,18 @@ describe('a monthly collection', () => {
     );
   });
 
+  it('lists exactly the records on a date', () => {
+    fc.assert(
+      fc.property(fc.array(dateArbitrary, { size: 'large' }), dateArbitrary, (dates, date) => {
+        const checkIns = checkInsAdapter.listOnDate(buildCollection(dates), date);
+
+        expect(checkIns.map(checkIn => checkIn.date)).toEqual(
+          dates.filter(other => other === date)
+        );
+      })
+    );
+  });
+
   it('returns to the same records after changes and their inverse', () => {
     fc.assert(
       fc.property(fc.uniqueArray(dateArbitrary), dateArbitrary, (dates, date) => {

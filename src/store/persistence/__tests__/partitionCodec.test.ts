@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildDoseLog, buildSample } from '@tests/support/builders';
+import { buildDoseLog, buildEvent, buildSample } from '@tests/support/builders';
 
 import { decodePartition, encodePartition } from '../partitionCodec';
 import { StorageError } from '../StorageError';
@@ -16,6 +16,16 @@ const doseLogArbitrary = fc
   })
   .map(buildDoseLog);
 
+const eventArbitrary = fc
+  .record({
+    date: instantArbitrary,
+    updatedAt: instantArbitrary,
+    body: fc.string(),
+    flagged: fc.boolean(),
+    refId: fc.option(fc.uuid()),
+  })
+  .map(buildEvent);
+
 const sampleArbitrary = fc
   .record({ start: instantArbitrary, end: instantArbitrary, updatedAt: instantArbitrary })
   .map(buildSample);
@@ -23,6 +33,7 @@ const sampleArbitrary = fc
 describe('the partition codec', () => {
   it.each<[string, fc.Arbitrary<unknown>]>([
     ['doseLogs/2027-01', doseLogArbitrary],
+    ['events/2027-01', eventArbitrary],
     ['samples/2027-01', sampleArbitrary],
   ])('decodes what it encoded for %s', (partitionName, recordArbitrary) => {
     fc.assert(
