@@ -1,29 +1,19 @@
-import { useContext, useEffect, useRef } from 'react';
-
-import { CoverContext } from '@/components/common/Coverable';
-
-import { useServices } from './useServices';
+import { useDialog } from './useDialog';
 
 export interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
 }
 
-/** Returns a function that asks before a destructive action and resolves to her answer. */
+/** Returns a function that shows `request` in a dialog and resolves to whether it is confirmed. */
 export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
-  const { dialogs } = useServices();
-  const isCovered = useContext(CoverContext) !== null;
-  const isCoveredRef = useRef(isCovered);
-  useEffect(() => {
-    isCoveredRef.current = isCovered;
-  }, [isCovered]);
-
-  return async ({ title, message, confirmLabel, cancelLabel = 'Cancel' }) => {
-    const actions = [{ label: confirmLabel, isDestructive: true }];
-    const answer = await dialogs.showDialog({ title, message, cancelLabel, actions });
-    // A native alert stays above the app lock, where anyone could answer it.
-    return answer !== null && !isCoveredRef.current;
+  const showDialog = useDialog();
+  return async ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = true }) => {
+    const actions = [{ label: confirmLabel, isDestructive }];
+    return (await showDialog({ title, message, cancelLabel, actions })) !== null;
   };
 }

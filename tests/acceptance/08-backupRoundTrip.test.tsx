@@ -27,7 +27,6 @@ describe('acceptance check 8: backup round trip', () => {
 
     await chooseBackupFile(app.services, readLastSharedText(app.services));
     await pressButton('Replace all');
-    await app.answerDialog('Replace all');
     await screen.findByText('Backup restored');
     await app.restartApp();
 

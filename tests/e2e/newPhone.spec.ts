@@ -85,7 +85,6 @@ test('six medications and 40 years of history move to a new phone', async ({
     await newPhone.chooseFile(readFileSync(backupPath));
     await expectTexts(newPhone, ['21 records in this backup']);
     await newPhone.pressButton('Replace all');
-    await newPhone.answerDialog('Replace all');
     await expect(newPhone.getControl('tab', 'Today')).toBeVisible();
   });
 

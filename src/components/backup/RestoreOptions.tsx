@@ -5,8 +5,8 @@ import { Banner, Button } from '@/components/common';
 import { hasRecords } from '@/domain/backup/backup';
 import type { RestoreMode, RestorePlan } from '@/domain/backup/restorePlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDialog } from '@/hooks/useDialog';
 import { useExport, type Exporter } from '@/hooks/useExport';
-import { useServices } from '@/hooks/useServices';
 import { joinParts } from '@/utils/text';
 
 import { ExportStatus } from './ExportStatus';
@@ -46,21 +46,21 @@ export const RestoreOptions: React.FC<RestoreOptionsProps> = ({
   onExport,
   onRestore,
 }) => {
-  const { dialogs } = useServices();
+  const showDialog = useDialog();
   const [runExport, exportState] = useExport();
   const [attempt, setAttempt] = useState<{ mode: RestoreMode; hasFailed: boolean } | null>(null);
   const hasLocalRecords = hasRecords(plan.localCollections);
-  // The first is the main action. On an empty phone Replace loses nothing and brings her settings.
+  // Index 0 is the primary action. Without local records, `replace` is lossless and restores settings.
   const modes: RestoreMode[] = hasLocalRecords ? ['merge', 'replace'] : ['replace', 'merge'];
 
-  /** Asks again after an export, because the share sheet cannot confirm that she kept the file. */
+  /** Repeats after an export, because the share sheet does not report whether the file was saved. */
   async function confirmReplace(): Promise<boolean> {
-    const answer = await dialogs.showDialog({
+    const answer = await showDialog({
       title: 'Replace everything on this phone?',
       message: 'Anything that is not in the backup will be removed. This cannot be undone.',
       cancelLabel: 'Cancel',
       actions: [
-        ...(hasLocalRecords ? [{ label: EXPORT_FIRST_LABEL }] : []),
+        { label: EXPORT_FIRST_LABEL },
         { label: OPTIONS.replace.label, isDestructive: true },
       ],
     });
@@ -70,7 +70,7 @@ export const RestoreOptions: React.FC<RestoreOptionsProps> = ({
 
   const [handleRestore, isRestoring] = useAsyncAction(async (mode: RestoreMode) => {
     setAttempt({ mode, hasFailed: false });
-    if (mode === 'replace' && !(await confirmReplace())) return;
+    if (mode === 'replace' && hasLocalRecords && !(await confirmReplace())) return;
     setAttempt({ mode, hasFailed: !(await onRestore(plan, mode)) });
   });
 

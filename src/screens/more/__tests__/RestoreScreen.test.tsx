@@ -51,7 +51,7 @@ describe('RestoreScreen', () => {
     expect(screen.getAllByText('Becomes active, with any reminders: Iron')).toHaveLength(2);
   });
 
-  it('adds the backup to her records on Merge', async () => {
+  it('adds the backup to the local records on Merge', async () => {
     const app = await openPreview();
 
     await pressButton('Merge');
@@ -60,7 +60,16 @@ describe('RestoreScreen', () => {
     expect(app.getRecords()).toEqual({ ...localRecords, medications });
   });
 
-  it('changes nothing when she cancels Replace', async () => {
+  it('replaces without a confirmation when there are no local records', async () => {
+    const app = await renderApp();
+    await chooseBackupFile(app.services, await buildBackupText({ medications }));
+
+    await pressButton('Replace all');
+
+    expect(app.getRecords().medications).toEqual(medications);
+  });
+
+  it('changes nothing when the user cancels Replace', async () => {
     const app = await openPreview();
 
     await pressButton('Replace all');
@@ -69,7 +78,7 @@ describe('RestoreScreen', () => {
     expect(app.getRecords()).toEqual(localRecords);
   });
 
-  it('exports her records on "Export first", then asks again', async () => {
+  it('exports the local records on "Export first", then asks again', async () => {
     const app = await openPreview();
 
     await pressButton('Replace all');
@@ -125,7 +134,7 @@ describe('RestoreScreen', () => {
     }
   });
 
-  it('stays on the first step when she cancels the picker', async () => {
+  it('stays on the first step when the user cancels the picker', async () => {
     await renderApp();
 
     await pressButton('Restore a backup');
