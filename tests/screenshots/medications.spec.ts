@@ -53,6 +53,21 @@ test('a medication with history', async ({ preview }) => {
   await captureScreen(preview, 'medication-form-change');
 });
 
+test('a run of missed doses', async ({ preview }) => {
+  await preview.openApp({ scenario: 'hrt' });
+  await preview.openApp({}, '2027-01-22T21:00:00Z');
+  await preview.openTab('Medications');
+  await preview.pressButton(/^Estradiol gel,/);
+  await preview.pressButton(/^Dose history/);
+  await captureScreen(preview, 'dose-history-missed');
+  await preview
+    .getControl('button', /^Mark \d+ missed doses/)
+    .first()
+    .click();
+  await preview.answerDialog('Mark as taken');
+  await captureChildScreen(preview, 'Add a dose', 'dose-add-extra');
+});
+
 test('a low supply', async ({ preview }) => {
   await preview.openApp({ scenario: 'endometriosis' });
   await captureScreen(preview, 'today-low-supply');

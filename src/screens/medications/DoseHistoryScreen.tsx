@@ -1,5 +1,6 @@
 import type React from 'react';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   CardSectionList,
@@ -11,8 +12,11 @@ import {
 } from '@/components/common';
 import { DOSE_STATUS_ICONS } from '@/components/medications/doseStatusIcons';
 import { groupByMonth } from '@/components/medications/groupByMonth';
+import { MissedRunButton } from '@/components/medications/MissedRunButton';
+import type { DoseLog } from '@/domain/doses/doseLog';
 import { describeDoseLog, formatDoseTime } from '@/domain/doses/doseLogText';
 import { listLatestLogs } from '@/domain/doses/medicationLogs';
+import { indexMissedDoseRuns } from '@/domain/doses/missedDoseRuns';
 import { MAXIMUM_DATE, type LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -20,6 +24,7 @@ import { useRouteMedication } from '@/hooks/useRouteMedication';
 import type { AppScreenProps } from '@/navigation/types';
 import { selectDoseLogs } from '@/store/selectors/recordSelectors';
 import { selectToday } from '@/store/selectors/sessionSelectors';
+import { SPACING } from '@/theme';
 
 const PAGE_SIZE = 100;
 
@@ -36,7 +41,24 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
     [doseLogs, medicationId, toDate, limit]
   );
   if (!medication) return null;
+  const missedRuns = indexMissedDoseRuns(logs);
   const handleAdd = () => navigation.navigate('DoseAdd', { medicationId });
+
+  const renderRow = (log: DoseLog) => {
+    const missedRun = missedRuns.get(log.id);
+    return (
+      <View style={styles.row}>
+        {missedRun && <MissedRunButton run={missedRun} />}
+        <ListRow
+          {...DOSE_STATUS_ICONS[log.status]}
+          title={formatDoseTime(log, formatter)}
+          subtitle={describeDoseLog(log, medication, formatter)}
+          trailing={null}
+          onPress={() => navigation.navigate('DoseEdit', { doseLogId: log.id })}
+        />
+      </View>
+    );
+  };
 
   return (
     <Screen
@@ -60,15 +82,7 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
             />
           ) : undefined
         }
-        renderRow={log => (
-          <ListRow
-            {...DOSE_STATUS_ICONS[log.status]}
-            title={formatDoseTime(log, formatter)}
-            subtitle={describeDoseLog(log, medication, formatter)}
-            trailing={null}
-            onPress={() => navigation.navigate('DoseEdit', { doseLogId: log.id })}
-          />
-        )}
+        renderRow={renderRow}
         emptyState={
           <EmptyState
             icon="time-outline"
@@ -81,5 +95,9 @@ const DoseHistoryScreen: React.FC<AppScreenProps<'DoseHistory'>> = ({ navigation
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.md },
+});
 
 export default DoseHistoryScreen;

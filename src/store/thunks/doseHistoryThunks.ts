@@ -1,6 +1,7 @@
 import { planDoseAddition, planDoseCorrection } from '@/domain/doses/doseCorrection';
 import type { DoseDraft, DoseValues } from '@/domain/doses/doseForm';
 import type { DoseLog } from '@/domain/doses/doseLog';
+import { planMissedRunCorrection, type MissedDoseRun } from '@/domain/doses/missedDoseRuns';
 import { toDelete } from '@/domain/records/recordChanges';
 
 import type { SaveThunk } from './saveThunks';
@@ -9,6 +10,12 @@ import { saveUndoableChanges } from './saveUndoableChanges';
 export function correctDose(log: DoseLog, values: DoseValues): SaveThunk {
   return saveUndoableChanges('Dose saved', (_records, { now }) =>
     planDoseCorrection(log, values, now)
+  );
+}
+
+export function markMissedRunTaken(run: MissedDoseRun): SaveThunk {
+  return saveUndoableChanges('Doses marked as taken', (records, { now }) =>
+    planMissedRunCorrection(records.doseLogs, run, now)
   );
 }
 
