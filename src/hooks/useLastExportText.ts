@@ -3,7 +3,7 @@ import { selectLastExportDate } from '@/store/selectors/backupSelectors';
 import { useAppSelector } from './storeHooks';
 import { useDateFormatter } from './useDateFormatter';
 
-/** Says "exported", never "saved": the share sheet cannot confirm that she kept the file. */
+/** Says "exported", never "saved": the share sheet does not report whether a file was saved. */
 export function useLastExportText(): string {
   const { formatDate } = useDateFormatter();
   const date = useAppSelector(selectLastExportDate);

@@ -5,7 +5,7 @@ import { recordDose } from '@/store/thunks/doseThunks';
 import { useAppDispatch } from './storeHooks';
 import { useServices } from './useServices';
 
-/** Returns a function that records her answer with haptic feedback. */
+/** Returns a function that records `status` for `slot` with haptic feedback. */
 export function useRecordDose(): (slot: DoseSlot, status: DoseAnswer) => void {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();

@@ -21,7 +21,7 @@ interface TabStackProps {
   rootScreen: React.FC;
 }
 
-/** Every stack can push every screen, so Back always returns to where she came from. */
+/** Every stack can push every screen, so Back always returns to the previous screen. */
 const TabStack: React.FC<TabStackProps> = ({ rootName, rootScreen }) => (
   <Stack.Navigator screenOptions={useStackOptions()}>
     <Stack.Screen

@@ -18,7 +18,7 @@ describe('acceptance check 10: free user at a Pro feature', () => {
     expect(screen.getByRole('heading', { name: 'Trends are part of Pro' })).toBeOnTheScreen();
   });
 
-  it('renders none of her figures behind the lock', async () => {
+  it('renders none of the figures behind the lock', async () => {
     await openTrendsAsFreeUser();
 
     expect(screen.queryByText(/averaged|days logged/, { includeHiddenElements: true })).toBeNull();

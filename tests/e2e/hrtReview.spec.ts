@@ -46,7 +46,7 @@ test('the report for an HRT review shows both medications and the dose change', 
     await saveForm(preview);
   });
 
-  await test.step('record the first patch and her symptoms', async () => {
+  await test.step('record the first patch and the symptoms', async () => {
     await preview.openTab('Today');
     await recordDose(preview, 'Taken: Estradiol at 08:00');
     await recordHotFlushes(preview, 'Severe');

@@ -18,7 +18,7 @@ async function pressUnclippedButton(preview: Preview, name: string | RegExp): Pr
 }
 
 test.describe('at the largest text size on a 320 px screen', () => {
-  test('"I understand" is reachable and whole', async ({ preview }) => {
+  test('"I understand" is reachable and unclipped', async ({ preview }) => {
     await preview.openApp();
 
     await pressUnclippedButton(preview, 'I understand');
@@ -26,7 +26,7 @@ test.describe('at the largest text size on a 320 px screen', () => {
     await expect(preview.getControl('heading', 'Today')).toBeVisible();
   });
 
-  test('Save is reachable and whole', async ({ preview }) => {
+  test('Save is reachable and unclipped', async ({ preview }) => {
     await preview.openApp({ scenario: 'empty' });
     await preview.pressButton('Full check-in');
     await preview.pressRadio(/^Mood 4/);
@@ -36,7 +36,7 @@ test.describe('at the largest text size on a 320 px screen', () => {
     await expect(preview.getText('Checked in today')).toBeVisible();
   });
 
-  test('Taken is reachable and whole', async ({ preview }) => {
+  test('Taken is reachable and unclipped', async ({ preview }) => {
     await preview.openApp({ scenario: 'hrt' });
 
     await pressUnclippedButton(preview, /^Taken: Progesterone/);

@@ -32,7 +32,7 @@ describe('going back', () => {
     expect(getRouteName()).toBe('More');
   });
 
-  it('keeps her text after "Keep editing"', async () => {
+  it('keeps the text after "Keep editing"', async () => {
     const app = await openScreen('NoteEdit');
     await enterText('Title', 'Scan');
 

@@ -43,7 +43,7 @@ describe('a Save with invalid fields', () => {
 });
 
 describe('a Save whose onSubmit rejects', () => {
-  it('shows an error and keeps her text', async () => {
+  it('shows an error and keeps the text', async () => {
     await saveNoteWhileSubmitThrows();
 
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -34,7 +34,7 @@ describe('when the records are replaced from elsewhere', () => {
     expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
   });
 
-  it('a note that she keeps editing is saved as a new one', async () => {
+  it('a note that the user keeps editing is saved as a new one', async () => {
     const app = await openScreen('NoteEdit', { eventId: 'note-1' });
     await enterText('Text', 'Fourth night running');
 

@@ -12,7 +12,7 @@ interface FormDefinition {
 
 interface ScreenDefinition<Name extends RouteName> {
   title: string;
-  /** Parameters that name a record which the screen cannot outlive. */
+  /** Parameters that identify a record whose deletion closes the screen. */
   recordParams?: StackParamList[Name];
   /** Defaults to `recordParams`. */
   params?: StackParamList[Name];

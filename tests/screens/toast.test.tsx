@@ -5,7 +5,7 @@ import { pressButton } from '@tests/support/interactions';
 import { openScreen } from './openScreen';
 
 describe('the toast', () => {
-  it('does not follow her into a form', async () => {
+  it('is dismissed when a form opens', async () => {
     await openScreen('Today');
     await pressButton(/^Taken/);
     expect(screen.getByText('1 dose taken')).toBeOnTheScreen();

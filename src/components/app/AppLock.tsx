@@ -15,7 +15,7 @@ interface AppLockProps extends React.PropsWithChildren {
 
 const LOCK_COVER = <LockCover />;
 
-/** Draws the lock over its children without unmounting them, so a half-written form survives. */
+/** Renders the lock cover over `children` without unmounting them, which preserves form state. */
 export const AppLock: React.FC<AppLockProps> = ({ services, children }) => {
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(selectIsAppLockEnabled);

@@ -51,7 +51,7 @@ export const ScreenNotices: React.FC = () => {
           onPress={() => void dispatch(saveChanges(undoChanges, { message: 'Undone' }))}
         />
       )}
-      {/* The toast can appear under her finger between the two taps of a double tap. */}
+      {/* The toast can mount at the touch position between the two taps of a double tap. */}
       <TouchBlocker blocksOnMount trigger={toast} />
     </View>
   );

@@ -15,7 +15,7 @@ import type { AppointmentFormValues } from '@/domain/appointments/appointmentFor
 
 const CLINICIAN_SUGGESTIONS = ['GP', 'Nurse', 'Gynaecologist', 'Midwife', 'Pharmacist'];
 
-/** Edits who, when and where in the enclosing `FormProvider`. */
+/** Edits the clinician, date, time, location and reminder in the enclosing `FormProvider`. */
 export const AppointmentFields: React.FC = () => {
   const { control } = useFormContext<AppointmentFormValues>();
   return (

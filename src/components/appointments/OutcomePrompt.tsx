@@ -17,7 +17,7 @@ interface OutcomePromptProps {
 
 const TITLE = 'How did it go?';
 
-/** The heading opens the appointment, so her questions stay one tap away when a clinic runs late. */
+/** The heading opens the appointment, whose questions are still needed after a late start. */
 export const OutcomePrompt: React.FC<OutcomePromptProps> = ({ appointment }) => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 /** The element that hides the app's content, or null while the content may be seen. */
 export const CoverContext = createContext<React.ReactNode>(null);
 
-/** Hides its children behind the current cover. A native modal is its own window and needs its own. */
+/** Hides `children` behind the current cover. Each native modal is a separate window and needs one. */
 export const Coverable: React.FC<React.PropsWithChildren> = ({ children }) => {
   const cover = useContext(CoverContext);
   return (

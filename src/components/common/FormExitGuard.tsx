@@ -20,7 +20,7 @@ interface FormExitGuardProps<Values extends FieldValues, Output> {
   onSaved?: () => void;
 }
 
-/** Asks before unsaved edits are discarded, and leaves the form once it is saved. */
+/** Confirms the discarding of unsaved edits, and closes the form once `isSaved` is true. */
 export const FormExitGuard = <Values extends FieldValues, Output>({
   control,
   isSaved,

@@ -12,7 +12,7 @@ interface LinkRowProps {
   onPress: () => void;
 }
 
-/** A mint link across the width of a card. */
+/** An accent-coloured link that fills the width of a card. */
 export const LinkRow: React.FC<LinkRowProps> = ({ label, onPress }) => (
   <Touchable label={label} onPress={onPress} style={styles.link}>
     <AppText variant="strong" tone="accent">

@@ -9,10 +9,10 @@ import { Card } from './Card';
 
 interface MetricCardProps {
   label: string;
-  /** A figure, or words in its place, which are set smaller. */
+  /** A value without a digit uses a smaller text variant. */
   value: string;
   unit?: string;
-  /** What the figure rests on, such as "24 days logged". */
+  /** The sample size or date of `value`, such as "24 days logged". */
   caption?: string;
 }
 

@@ -8,14 +8,14 @@ import { Chip, ChipGroup } from './Chip';
 import { NameSheet } from './NameSheet';
 
 interface NamePickerProps {
-  /** What one name is, such as "Side effect". */
+  /** The singular noun for an item, such as "Side effect". */
   label: string;
   suggestions: readonly string[];
   value: string[];
   onChange: (names: string[]) => void;
 }
 
-/** Chips to tick from `suggestions`, and one more that adds a name of her own. */
+/** A checkbox chip for each of `suggestions`, and a button that adds a custom name. */
 export const NamePicker: React.FC<NamePickerProps> = ({
   label,
   suggestions,

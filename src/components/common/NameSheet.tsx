@@ -21,7 +21,7 @@ const nameFormSchema = z.object({
   name: createRequiredTextSchema(NAME_MAX_LENGTH, 'Enter a name.'),
 });
 
-/** Asks for one short name, such as her own symptom, and closes once it is added. */
+/** Prompts for one name, such as a custom symptom, then calls `onAdd` and `onClose`. */
 export const NameSheet: React.FC<NameSheetProps> = ({ title, label, onAdd, onClose, children }) => {
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: '' } });
   const [handleAdd] = useAsyncAction(() =>

@@ -19,7 +19,7 @@ interface RatingScaleProps {
   /** Shown beside the heading while there is no value. */
   hint?: string;
   value: number | null;
-  /** Called with null when she taps the selected value again. */
+  /** Called with null when the user taps the selected value again. */
   onChange: (value: number | null) => void;
 }
 

@@ -11,7 +11,7 @@ interface TouchBlockerProps {
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
 
-/** Covers its earlier siblings after each change of `trigger`, until a second tap cannot follow. */
+/** Blocks touches on its earlier siblings for `DOUBLE_TAP_TIMEOUT_MS` after `trigger` changes. */
 export const TouchBlocker: React.FC<TouchBlockerProps> = ({ trigger, blocksOnMount = false }) => {
   const { clock } = useServices();
   const [debouncedTrigger, setDebouncedTrigger] = useState(blocksOnMount ? undefined : trigger);

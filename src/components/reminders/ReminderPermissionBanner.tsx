@@ -5,6 +5,6 @@ import { selectHasRemindersOn } from '@/store/selectors/reminderSelectors';
 
 import { ReminderProblemBanner } from './ReminderProblemBanner';
 
-/** Reports a problem only while she has a reminder turned on. */
+/** Reports a problem only while at least one reminder is enabled. */
 export const ReminderPermissionBanner: React.FC = () =>
   useAppSelector(selectHasRemindersOn) ? <ReminderProblemBanner /> : null;

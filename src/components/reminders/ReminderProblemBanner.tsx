@@ -7,7 +7,7 @@ import type { SystemSettingsPage } from '@/services/reminders/ReminderScheduler'
 import { selectReminderProblem } from '@/store/selectors/reminderSelectors';
 import { reconcileReminders } from '@/store/thunks/reconciliationThunks';
 
-/** Says why reminders may not arrive on time, with the button that fixes it. */
+/** Shows the current reminder problem with the action that resolves it. */
 export const ReminderProblemBanner: React.FC = () => {
   const dispatch = useAppDispatch();
   const { reminderScheduler } = useServices();

@@ -19,7 +19,7 @@ interface LastTakenRowProps {
 
 const MAX_ELAPSED_HOURS = 72;
 
-/** Adds the elapsed hours, which are hard to work out across time zones. */
+/** Adds the elapsed hours, which are hard to calculate across time zones. */
 const LastTakenRow: React.FC<LastTakenRowProps> = ({ medication }) => {
   const formatter = useDateFormatter();
   const today = useAppSelector(selectToday);

@@ -17,7 +17,7 @@ const MAX_ROW_COUNT = 8;
 const KIND_ICONS: Record<ReminderKind, IconName> = {
   dose: 'medkit-outline',
   snooze: 'alarm-outline',
-  checkIn: 'happy-outline',
+  checkIn: 'clipboard-outline',
   appointment: 'calendar-outline',
   experiment: 'flask-outline',
   openApp: 'notifications-outline',

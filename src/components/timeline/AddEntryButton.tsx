@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { COLORS } from '@/theme';
 
 interface AddEntryButtonProps {
-  /** Called as the life stage form opens, so that she returns to a view that shows the stage. */
+  /** Called as the life stage form opens, so that the parent can switch to the Life view. */
   onLifeStageAdd: () => void;
 }
 

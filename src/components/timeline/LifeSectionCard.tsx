@@ -21,7 +21,7 @@ interface SectionTitleProps {
 }
 
 interface LifeSectionCardProps extends SectionTitleProps {
-  /** The number of milestones shown until she asks for more. */
+  /** The number of milestones shown until the user presses "Show more". */
   collapsedLimit: number;
 }
 

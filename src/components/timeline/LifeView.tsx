@@ -14,7 +14,7 @@ interface LifeViewProps {
   onSelect: (cursor: TimelineCursor) => void;
 }
 
-/** The sections share this many lines, which keeps a whole life within a few screens. */
+/** The sections share this many lines, which limits the collapsed list to a few screen heights. */
 const TOTAL_LINE_LIMIT = 24;
 const MINIMUM_SECTION_LIMIT = 5;
 

@@ -12,7 +12,7 @@ interface NoteLifeStageFieldProps {
   control: Control<NoteFormValues, unknown, NoteFields>;
 }
 
-/** Shows the stage of the note's date until she chooses another for this note. */
+/** Shows the stage of the note's date as the placeholder while `lifeStage` is null. */
 export const NoteLifeStageField: React.FC<NoteLifeStageFieldProps> = ({ control }) => {
   const stages = useAppSelector(selectLifeStages);
   const date = parseDateInput(useWatch({ control, name: 'date' }));

@@ -18,7 +18,7 @@ export const TagFilterSheet: React.FC<TagFilterSheetProps> = ({
   onClose,
 }) => {
   const knownTags = useAppSelector(selectTags);
-  // A selected tag stays listed after its last entry is deleted, so that she can deselect it.
+  // A selected tag stays listed after its last entry is deleted, so that it can be deselected.
   const tags = [...new Set([...knownTags, ...selectedTags])];
 
   return (

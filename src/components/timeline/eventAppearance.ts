@@ -9,7 +9,7 @@ interface EventAppearance {
 }
 
 const KIND_APPEARANCES: Record<TimelineEventKind, EventAppearance> = {
-  checkin: { label: 'Check-in', icon: 'happy', color: COLORS.accent },
+  checkin: { label: 'Check-in', icon: 'clipboard', color: COLORS.accent },
   medication_change: { label: 'Medication change', icon: 'medkit', color: COLORS.lavender },
   note: { label: 'Note', icon: 'document-text', color: COLORS.rose },
   appointment: { label: 'Appointment', icon: 'calendar', color: COLORS.amber },

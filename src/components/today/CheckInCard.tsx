@@ -14,7 +14,7 @@ function hasOnlyMood(checkIn: CheckInAnswers): boolean {
   return describeCheckIn({ ...checkIn, mood: null }).length === 0;
 }
 
-/** The mood scale stays until the check-in holds more, so one tap corrects a mis-tapped mood. */
+/** Shows the mood scale while `mood` is the only answer, so that one tap corrects it. */
 export const CheckInCard: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

@@ -5,8 +5,8 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import { selectDoseLogs } from '@/store/selectors/recordSelectors';
 
 /**
- * Recording or undoing a dose moves the rows, which can put another dose's button under her
- * finger. This transparent view covers its siblings until a second tap can no longer follow.
+ * Recording or undoing a dose moves the rows, which can put another dose's button at the touch
+ * position. This view blocks touches on its siblings for the double-tap timeout.
  * It must be the last child of the scrolled content, where it leaves scrolling unaffected.
  */
 export const DoubleTapGuard: React.FC = () => (

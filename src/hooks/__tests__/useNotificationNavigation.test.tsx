@@ -33,7 +33,7 @@ describe('a tap on a notification', () => {
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
-  it('lets her keep the edits of a form that covers Today', async () => {
+  it('keeps the edits of a form that covers Today after "Keep editing"', async () => {
     const app = await renderApp(options);
     await pressButton('Full check-in');
     await pressRadio(/^Energy 4/);

@@ -7,7 +7,7 @@ import {
   DisclaimerCard,
   EmptyState,
   Screen,
-  SegmentedControl,
+  SelectField,
 } from '@/components/common';
 import { SummarySectionCard } from '@/components/summary/SummarySectionCard';
 import {
@@ -68,7 +68,7 @@ const SummaryScreen: React.FC<AppScreenProps<'Summary'>> = ({ navigation, route 
       subtitle={appointmentText ?? undefined}
       footer={hasRecords && shareButton}
     >
-      <SegmentedControl
+      <SelectField
         label="Range"
         options={rangeOptions}
         value={rangeChoice}

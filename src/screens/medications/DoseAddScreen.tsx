@@ -3,7 +3,14 @@ import type React from 'react';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card, DateField, FieldFrame, FormScreen, SegmentedControl } from '@/components/common';
+import {
+  AppText,
+  Card,
+  DateField,
+  FieldFrame,
+  FormScreen,
+  SegmentedControl,
+} from '@/components/common';
 import { DoseFields } from '@/components/medications/form/DoseFields';
 import type { MedicationProps } from '@/components/medications/MedicationRow';
 import { listDoseDrafts } from '@/domain/doses/doseCorrection';
@@ -38,6 +45,7 @@ const DoseAddForm: React.FC<DoseAddFormProps> = ({ medication, initialDate }) =>
     listDoseDrafts(doseLogs, medication, initialDate ?? today, now)
   );
   const [draft, setDraft] = useState(drafts[0]);
+  const isScheduled = getNearestRegimen(medication, draft.date).scheduleType !== 'prn';
   const form = useForm<DoseValues>({
     resolver: zodResolver(createDoseFormSchema(draft, now)),
     // Choosing another dose replaces the suggested values, but keeps an entered time and amount.
@@ -65,7 +73,12 @@ const DoseAddForm: React.FC<DoseAddFormProps> = ({ medication, initialDate }) =>
     >
       <Card>
         <DateField label="Day" value={draft.date} maximumDate={today} onChange={handleDateChange} />
-        {getNearestRegimen(medication, draft.date).scheduleType !== 'prn' && (
+        {drafts.length === 1 && isScheduled && (
+          <AppText variant="caption">
+            No scheduled dose is left on this day, so this is saved as an extra dose.
+          </AppText>
+        )}
+        {drafts.length > 1 && (
           <FieldFrame label="Which dose">
             <SegmentedControl
               label="Which dose"

@@ -12,7 +12,12 @@ import { COLORS } from '@/theme';
 
 const TABLE_ROWS: { tableName: CsvTableName; title: string; icon: IconName; iconColor?: string }[] =
   [
-    { tableName: 'check-ins', title: 'Check-ins', icon: 'happy-outline', iconColor: COLORS.accent },
+    {
+      tableName: 'check-ins',
+      title: 'Check-ins',
+      icon: 'clipboard-outline',
+      iconColor: COLORS.accent,
+    },
     { tableName: 'doses', title: 'Doses', icon: 'checkmark-circle-outline' },
     { tableName: 'medications', title: 'Medications', icon: 'medkit-outline' },
     { tableName: 'notes', title: 'Timeline notes', icon: 'create-outline', iconColor: COLORS.rose },

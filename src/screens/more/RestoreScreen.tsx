@@ -18,7 +18,7 @@ const RestoreScreen: React.FC = () => {
 
   const handleRestore = async (plan: RestorePlan, mode: RestoreMode) => {
     const isRestored = await dispatch(restoreBackup(plan, mode));
-    // She can leave this screen during a long write.
+    // The user can leave this screen during a long write.
     const isFocused = navigation.isFocused();
     if (isRestored && isFocused) navigation.goBack();
     if (!isRestored && !isFocused)

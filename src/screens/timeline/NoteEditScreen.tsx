@@ -39,7 +39,7 @@ const NoteEditScreen: React.FC<AppScreenProps<'NoteEdit'>> = ({ navigation, rout
     return dispatch(saveEvent({ ...fields, id }));
   };
 
-  // A new note on another day would be out of sight on the previous screen, so it is opened.
+  // The previous screen may not show a date other than `initialDate`, so the new note is opened.
   const handleSaved = () =>
     backdatedEventId
       ? navigation.replace('EventDetail', { eventId: backdatedEventId })

@@ -69,7 +69,7 @@ describe('the app lock', () => {
     expect(screen.queryByText('How is your mood today?')).toBeNull();
   });
 
-  it('keeps a half-written form', async () => {
+  it('keeps a form with unsaved edits', async () => {
     const app = await renderProtectedApp();
     await pressButton('Full check-in');
     await enterText('Note', 'Half a thought');
@@ -112,7 +112,7 @@ describe('the app lock', () => {
     expect(screen.queryByText(LOCK_TITLE)).toBeNull();
   });
 
-  it('locks when she is away in a picker for five minutes', async () => {
+  it('locks after five minutes in a picker', async () => {
     const app = await renderProtectedApp();
     await openFilePicker(app);
 
@@ -121,7 +121,7 @@ describe('the app lock', () => {
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 
-  it('lets her in with a notice once the phone has no lock', async () => {
+  it('unlocks with a notice once the phone has no lock', async () => {
     const app = await renderProtectedApp();
     app.services.security.isDeviceLockSet = false;
 

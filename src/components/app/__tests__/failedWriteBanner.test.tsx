@@ -15,7 +15,7 @@ async function takeDoseWhileWritesFail() {
 }
 
 describe('the failed-write banner', () => {
-  it('appears in place of the confirmation and keeps her entry', async () => {
+  it('appears in place of the confirmation and keeps the entry', async () => {
     const app = await takeDoseWhileWritesFail();
 
     expect(screen.getByText(FAILED_WRITE_MESSAGE)).toBeOnTheScreen();
@@ -31,7 +31,7 @@ describe('the failed-write banner', () => {
     expect(screen.getByText(FAILED_WRITE_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('disappears once Retry has stored her entry', async () => {
+  it('disappears once Retry has stored the entry', async () => {
     const { services } = await takeDoseWhileWritesFail();
     services.storage.isWriteFailing = false;
 

@@ -21,7 +21,7 @@ describe('BackupPrompt', () => {
     expect(screen.queryByRole('button', { name: 'Restore a backup' })).toBeNull();
   });
 
-  it('leads to the export 30 days after first launch when she has never exported', async () => {
+  it('leads to the export 30 days after first launch when the user has never exported', async () => {
     const app = await renderApp({ records: { checkIns: [buildCheckIn()] } });
     await app.reopenApp('2027-02-07T09:00');
 

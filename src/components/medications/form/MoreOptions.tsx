@@ -8,7 +8,7 @@ import type { MedicationValues } from '@/domain/medications/forms/medicationForm
 interface MoreOptionsProps extends React.PropsWithChildren {
   /** The fields inside `children`. An error in one of them reveals the options. */
   fieldNames: readonly (keyof MedicationValues)[];
-  /** Tells her what the closed section holds. */
+  /** Summarises `children` while the section is collapsed. */
   hint: string;
 }
 

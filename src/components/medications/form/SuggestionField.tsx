@@ -17,7 +17,7 @@ interface SuggestionFieldProps {
 
 const OTHER = 'Other';
 
-/** A select whose last option lets her type a value of her own. */
+/** A select whose last option reveals a text field for a custom value. */
 export const SuggestionField: React.FC<SuggestionFieldProps> = ({
   label,
   customLabel,

@@ -15,7 +15,7 @@ export const TimesField: React.FC = () => {
   } = useController({ control, name: 'times' });
 
   const handleChange = (changedIndex: number, newTime: LocalTime) => {
-    // An amount that she tied to the old time follows it.
+    // An override whose `time` is the changed time moves to `newTime`.
     getValues('amountOverrides').forEach((override, index) => {
       if (override.time === times[changedIndex]) setValue(`amountOverrides.${index}.time`, newTime);
     });

@@ -29,7 +29,7 @@ describe('the reminder banner on Today', () => {
     expect(app.services.reminderScheduler.openedSettingsPages).toEqual([page]);
   });
 
-  it('disappears when she returns with notifications allowed', async () => {
+  it('disappears when the user returns with notifications allowed', async () => {
     const app = await renderApp({ records });
     await changeAccess(app, { isAuthorized: false });
 

@@ -36,7 +36,7 @@ describe('AppointmentDetailScreen', () => {
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
-  it('keeps her preparation when the details are edited', async () => {
+  it('keeps the questions and entries when the details are edited', async () => {
     const { getAppointment } = await openAppointment({ eventIds: ['scan'] });
 
     await pressButton('Edit');

@@ -107,7 +107,7 @@ describe('appointments on Today', () => {
     ]);
   });
 
-  it('stops asking when she has nothing to add', async () => {
+  it('stops asking when the user has nothing to add', async () => {
     await renderApp({ records, now: '2027-01-14T11:00' });
 
     await pressButton('Nothing to add');

@@ -37,6 +37,7 @@ describe('SummaryScreen', () => {
   it('recalculates for the days since the previous appointment', async () => {
     await openSummary();
 
+    await pressButton('Range, 90 days');
     await pressRadio('Since previous visit');
 
     expect(screen.getByText('5 of 39 days')).toBeOnTheScreen();
@@ -62,7 +63,7 @@ describe('ShareReportScreen', () => {
     ]);
   });
 
-  it('prints the name that she enters', async () => {
+  it('prints the name that the user enters', async () => {
     const pdfPrinter = await openReportForm();
 
     await enterText('Your name (optional)', 'Typed Name');
@@ -81,7 +82,7 @@ describe('ShareReportScreen', () => {
     expect(pdfPrinter.listSharedDocuments()[0]?.html).not.toContain(switchName);
   });
 
-  it('keeps her exclusions for a second share', async () => {
+  it('keeps the exclusions for a second share', async () => {
     const pdfPrinter = await openReportForm();
     await pressSwitch('Estradiol');
     await pressRadio('Preview');
@@ -92,7 +93,7 @@ describe('ShareReportScreen', () => {
     expect(pdfPrinter.listSharedDocuments()[1]?.html).not.toContain('Estradiol');
   });
 
-  it('previews the report with her exclusions', async () => {
+  it('previews the report with the exclusions', async () => {
     await openReportForm();
 
     await pressSwitch('Estradiol');

@@ -26,7 +26,7 @@ describe('DoseHistoryScreen', () => {
     ]);
   });
 
-  it('keeps a dose on its scheduled day when she took it on the next', async () => {
+  it('keeps a dose on its scheduled day when the user took it on the next', async () => {
     const app = await openDoseHistory([buildDoseLog({ date: '2027-01-04', time: '23:30' })]);
 
     await pressButton(/^Mon 4 Jan/);
@@ -114,7 +114,16 @@ describe('DoseHistoryScreen', () => {
     expect(app.getRecords().doseLogs).toMatchObject([{ scheduledAt: null, status: 'taken' }]);
   });
 
-  it('starts the list at the day that she goes back to', async () => {
+  it('offers no choice of dose on a day whose scheduled doses are answered', async () => {
+    await openDoseHistory([buildDoseLog()]);
+
+    await pressButton('Add a dose');
+
+    expect(screen.queryByText('Which dose')).toBeNull();
+    expect(screen.getByText(/saved as an extra dose/)).toBeOnTheScreen();
+  });
+
+  it('starts the list at the day chosen in "Go back to"', async () => {
     const app = await openDoseHistory([buildDoseLog(), buildDoseLog({ date: '2019-05-06' })]);
 
     await app.pickDate(/^Go back to/, '2019-05-31');

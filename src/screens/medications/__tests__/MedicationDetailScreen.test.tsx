@@ -31,7 +31,7 @@ describe('MedicationDetailScreen', () => {
     expect(screen.getByRole('button', { name: /^Sat 2 Jan, Benefit 4 of 10/ })).toBeOnTheScreen();
   });
 
-  it('stops on the date and with the reason that she enters', async () => {
+  it('stops on the date and with the reason that the user enters', async () => {
     const app = await openMedicationDetail(buildMedication());
 
     await pressButton('Stop');

@@ -34,7 +34,7 @@ describe('MedicationEditScreen for a new medication', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks her to retype an ambiguous amount and keeps the text', async () => {
+  it('rejects an ambiguous amount and keeps the text', async () => {
     await openNamedForm();
 
     await enterText('Amount', '1,000');
@@ -67,7 +67,7 @@ describe('MedicationEditScreen for a new medication', () => {
     ).toBeOnTheScreen();
   });
 
-  it('starts a cyclic preset on the day of the pack that she enters', async () => {
+  it('starts a cyclic preset on the day of the pack that the user enters', async () => {
     await openNamedForm();
 
     await chooseSchedule('Days on, days off');
@@ -111,7 +111,7 @@ describe('MedicationEditScreen for a new medication', () => {
     ).toBeOnTheScreen();
   });
 
-  it('saves her own unit, the form, the reason and side effects', async () => {
+  it('saves a custom unit, the form, the reason and side effects', async () => {
     const app = await openNamedForm();
 
     await pressButton(/^Unit,/);

@@ -36,7 +36,7 @@ describe('MedicationEditScreen for a stored medication', () => {
     expect(screen.getByLabelText('Different amount')).toHaveDisplayValue('2');
   });
 
-  it('closes without a prompt when she only opened the options', async () => {
+  it('closes without a prompt when the user only opened the options', async () => {
     await openMedicationDetail(buildMedication());
     await pressButton('Edit');
     await pressButton('More options');
@@ -68,7 +68,7 @@ describe('MedicationEditScreen for a stored medication', () => {
     expect(screen.getByRole('button', { name: 'Applies from, 9 Jan 2027' })).toBeOnTheScreen();
   });
 
-  it('edits the regimen in place when she is fixing a mistake', async () => {
+  it('edits the regimen in place when the user is fixing a mistake', async () => {
     const app = await openMedicationDetail(buildMedication());
 
     await pressButton('Edit');

@@ -39,7 +39,7 @@ describe('a course known only by its years', () => {
     expect(screen.getByText('1997 – 2007')).toBeOnTheScreen();
   });
 
-  it('moves the stop event when she corrects the end year', async () => {
+  it('moves the stop event when the user corrects the end year', async () => {
     const app = await addCourse('1997', '2007');
     await openCourseDates();
 
@@ -53,7 +53,7 @@ describe('a course known only by its years', () => {
     ]);
   });
 
-  it('dates the events by day once she switches to exact dates', async () => {
+  it('dates the events by day once the user switches to exact dates', async () => {
     const app = await addCourse('1997', '2007');
     await openCourseDates();
 

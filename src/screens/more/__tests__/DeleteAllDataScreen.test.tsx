@@ -34,7 +34,7 @@ describe('DeleteAllDataScreen', () => {
     expect(app.getRecords()).toEqual(buildRecords());
   });
 
-  it('keeps her records and says so when the write fails', async () => {
+  it('keeps the records and shows an error when the write fails', async () => {
     const app = await openMore();
     app.services.storage.isWriteFailing = true;
 

@@ -27,7 +27,7 @@ async function startBlockedRead({ services }: RenderedApp) {
 }
 
 describe('FileImportScreen', () => {
-  it('stays on the instructions when she closes the picker', async () => {
+  it('stays on the instructions when the user closes the picker', async () => {
     await openImportScreen();
 
     await pressButton('Choose a file');
@@ -51,7 +51,7 @@ describe('FileImportScreen', () => {
     expect(app.getRecords().checkIns).toEqual([]);
   });
 
-  it('imports a custom mood with the rating that she gives it', async () => {
+  it('imports a custom mood with the rating that the user gives it', async () => {
     const app = await openImportScreen();
     await chooseImportFile(app, 'moods.csv', 'full_date,mood\n2027-01-05,foggy');
 
@@ -70,7 +70,7 @@ describe('FileImportScreen', () => {
     expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
   });
 
-  it('lets her retry after a failed save', async () => {
+  it('allows a retry after a failed save', async () => {
     const app = await openImportScreen();
     await chooseImportFile(app, 'drip.csv');
     app.services.storage.isWriteFailing = true;

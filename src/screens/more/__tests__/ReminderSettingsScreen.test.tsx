@@ -80,7 +80,7 @@ describe('ReminderSettingsScreen', () => {
     ]);
   });
 
-  it('says that the test reminder was not sent when she refuses permission', async () => {
+  it('says that the test reminder was not sent when the user refuses permission', async () => {
     const { scheduler } = await openReminderSettings();
     scheduler.grantsPermission = false;
 

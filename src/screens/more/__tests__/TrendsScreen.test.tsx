@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RecordArrays } from '@/domain/records/records';
-import { createFakeServices } from '@dev/services.fake';
 import { buildCheckIn, buildMedication } from '@tests/support/builders';
 import { buildDailyCheckIns } from '@tests/support/historyBuilders';
-import { openTab, pressButton, pressRadio, runAndSettle } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { pressButton, pressRadio, runAndSettle } from '@tests/support/interactions';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 const RECORDS = {
   checkIns: [
@@ -18,11 +17,7 @@ const RECORDS = {
 };
 
 async function openTrends(records: Partial<RecordArrays>) {
-  const services = createFakeServices();
-  services.entitlement.setMode('pro');
-  await renderApp({ services, records });
-  await openTab('More');
-  await pressButton(/^Trends/);
+  await openMoreScreen('Trends', { records, entitlementMode: 'pro' });
 }
 
 describe('TrendsScreen', () => {

@@ -29,7 +29,7 @@ async function launchDamagedApp({
 }
 
 describe('RecoveryScreen', () => {
-  it('opens her records on "Try again" after a temporary read error', async () => {
+  it('opens the records on "Try again" after a temporary read error', async () => {
     const { services } = await openStore({ records: { checkIns } });
     services.storage.isReadFailing = true;
     await launchApp(services);
@@ -93,7 +93,7 @@ describe('RecoveryScreen', () => {
     expect(services.storage.values).toEqual(damagedValues);
   });
 
-  it('says so when nothing can be read', async () => {
+  it('shows an error when nothing can be read', async () => {
     const { services } = await launchDamagedApp();
     services.storage.isReadFailing = true;
 

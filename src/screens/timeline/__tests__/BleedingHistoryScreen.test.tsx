@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '@tests/support/builders';
 import { buildFlowCheckIns } from '@tests/support/historyBuilders';
-import { openTab, pressButton, pressRadio } from '@tests/support/interactions';
+import { pressButton, pressRadio } from '@tests/support/interactions';
 import type { StoreOptions } from '@tests/support/openStore';
-import { renderApp } from '@tests/support/renderApp';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 async function openBleedingHistory(options?: StoreOptions): Promise<void> {
-  await renderApp(options);
-  await openTab('More');
-  await pressButton('Bleeding history');
+  await openMoreScreen('Bleeding history', options);
 }
 
 describe('BleedingHistoryScreen', () => {

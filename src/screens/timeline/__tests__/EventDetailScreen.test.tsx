@@ -35,7 +35,7 @@ async function deleteTodayEntry(records: Partial<RecordArrays>) {
 }
 
 describe('EventDetailScreen', () => {
-  it('shows what she was taking that day', async () => {
+  it('shows what the user was taking that day', async () => {
     await openTodayEntry({ events: [buildEvent()], medications: [buildMedication()] });
 
     expect(screen.getByText('1 tablet, every day at 08:00')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('EventDetailScreen', () => {
     expect(screen.getByText('Mood 2')).toBeOnTheScreen();
   });
 
-  it('adds her text below the values of an imported day', async () => {
+  it('adds the text below the values of an imported day', async () => {
     await openTodayEntry(IMPORTED_RECORDS);
 
     await pressButton('Edit');
@@ -139,7 +139,7 @@ describe('deleting an entry', () => {
     expect(app.getRecords()).toMatchObject(IMPORTED_RECORDS);
   });
 
-  it('keeps the entry when she cancels', async () => {
+  it('keeps the entry when the user cancels', async () => {
     const app = await openTodayEntry(CHECK_IN_RECORDS);
 
     await pressButton('Delete');

@@ -44,7 +44,7 @@ describe('life stages', () => {
     expect(screen.getByLabelText('Periods, 2009 – now')).toBeOnTheScreen();
   });
 
-  it('accepts her own name for a stage', async () => {
+  it('accepts a custom name for a stage', async () => {
     await openLifeView();
 
     await pressButton('Add a life stage');

@@ -106,7 +106,7 @@ describe('NoteEditScreen', () => {
     expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
   });
 
-  it('adds a tag that she used before with one tap', async () => {
+  it('adds a tag that the user used before with one tap', async () => {
     await openNewNote([buildEvent({ tags: ['family'] })]);
     await enterText('Tags', 'birth');
 
@@ -115,7 +115,7 @@ describe('NoteEditScreen', () => {
     expect(screen.getByLabelText('Tags')).toHaveDisplayValue('birth, family');
   });
 
-  it('keeps the precision of a note when she edits its text', async () => {
+  it('keeps the precision of a note when the user edits its text', async () => {
     const app = await openSavedNote({ localDate: '1994-01-01', datePrecision: 'year' });
 
     await enterText('Text', 'Edited');

@@ -30,7 +30,7 @@ function listVisibleTitles(): unknown[] {
 }
 
 describe('TimelineScreen', () => {
-  it('shows the empty state before her first entry', async () => {
+  it('shows the empty state before the first entry', async () => {
     await openTimeline();
 
     expect(screen.getByText('Your timeline starts with your first entry')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('TimelineScreen', () => {
     expect(screen.getByText('No entries match')).toBeOnTheScreen();
   });
 
-  it('clears the query when she closes the search', async () => {
+  it('clears the query when the user closes the search', async () => {
     await openTimeline({ records: RECORDS });
     await pressButton('Search');
     await enterText('Search your timeline', 'hospital');

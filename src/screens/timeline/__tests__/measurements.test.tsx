@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { HealthSample } from '@/domain/samples/healthSample';
 import { buildManualSample } from '@tests/support/historyBuilders';
 import { enterText, openTab, pressButton, pressRadio } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { openMoreScreen } from '@tests/support/screenOpeners';
 
 const TSH_SAMPLE = buildManualSample({
   type: 'lab:TSH',
@@ -12,11 +12,8 @@ const TSH_SAMPLE = buildManualSample({
   localDate: '2026-06-02',
 });
 
-async function openMeasurements(samples: HealthSample[] = []) {
-  const app = await renderApp({ records: { samples } });
-  await openTab('More');
-  await pressButton('Measurements');
-  return app;
+function openMeasurements(samples: HealthSample[] = []) {
+  return openMoreScreen('Measurements', { records: { samples } });
 }
 
 describe('MeasurementEditScreen', () => {

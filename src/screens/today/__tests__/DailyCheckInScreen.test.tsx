@@ -18,7 +18,7 @@ async function openCheckInForm(options?: StoreOptions) {
 }
 
 describe('DailyCheckInScreen', () => {
-  it('saves her answers and returns to Today', async () => {
+  it('saves the answers and returns to Today', async () => {
     const app = await openCheckInForm();
 
     await pressRadio(/^Mood 4/);
@@ -118,7 +118,7 @@ describe('DailyCheckInScreen', () => {
     }
   );
 
-  it('suggests the symptoms of her life stage', async () => {
+  it('suggests the symptoms of the current life stage', async () => {
     const stageStart = buildEvent({
       localDate: '2025-01-01',
       lifeStage: 'Perimenopause',
@@ -130,7 +130,7 @@ describe('DailyCheckInScreen', () => {
     expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Hot flushes');
   });
 
-  it('keeps her edits when she declines to discard them', async () => {
+  it('keeps the edits when the user declines to discard them', async () => {
     const app = await openCheckInForm();
     await enterText('Note', 'Half a thought');
 
@@ -140,7 +140,7 @@ describe('DailyCheckInScreen', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
   });
 
-  it('saves nothing when she discards her edits', async () => {
+  it('saves nothing when the user discards the edits', async () => {
     const app = await openCheckInForm();
     await enterText('Note', 'Half a thought');
 

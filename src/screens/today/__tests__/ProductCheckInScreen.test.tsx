@@ -24,7 +24,7 @@ async function addName(buttonName: string, label: string, name: string): Promise
 }
 
 describe('ProductCheckInScreen', () => {
-  it('saves the benefit and the ticked side effects', async () => {
+  it('saves the benefit and the selected side effects', async () => {
     const app = await openProductCheckIn();
 
     await selectGel();
@@ -49,7 +49,7 @@ describe('ProductCheckInScreen', () => {
     ]);
   });
 
-  it('selects a product that she adds on the spot', async () => {
+  it('selects a product that is added in the form', async () => {
     await openProductCheckIn();
 
     await addName('Add a new product', 'Product name', 'Cooling pillow');
@@ -59,7 +59,7 @@ describe('ProductCheckInScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('does not duplicate a product whose name she types again', async () => {
+  it('does not duplicate a product whose name the user types again', async () => {
     const app = await openProductCheckIn();
 
     await addName('Add a new product', 'Product name', 'estradiol GEL');
@@ -67,7 +67,7 @@ describe('ProductCheckInScreen', () => {
     expect(app.getRecords().medications).toEqual([gel]);
   });
 
-  it('asks for a product and keeps her note', async () => {
+  it('asks for a product and keeps the note', async () => {
     await openProductCheckIn();
     await enterText('Note', 'Calmer nights');
 

@@ -40,7 +40,7 @@ describe('scheduled doses on Today', () => {
     }
   );
 
-  it('leaves a skipped dose alone on "Take all"', async () => {
+  it('does not change a skipped dose on "Take all"', async () => {
     const medications = [
       levothyroxine,
       buildMedication({ id: 'iron', name: 'Iron' }),
@@ -91,7 +91,7 @@ describe('scheduled doses on Today', () => {
     expect(screen.getByRole('button', { name: 'Taken: Levothyroxine at 23:30' })).toBeOnTheScreen();
   });
 
-  it('lets her take a dose that was marked missed', async () => {
+  it('accepts Taken for a dose that was marked missed', async () => {
     const app = await renderApp({ records });
     await app.reopenApp('2027-01-08T22:00');
     expect(screen.getByText('100 µg · missed')).toBeOnTheScreen();
