@@ -65,6 +65,11 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
   return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
+/** Returns the number of days in a range, counting both bounds. */
+export function countRangeDays({ fromDate, toDate }: DateRange): number {
+  return countDaysBetween(fromDate, toDate) + 1;
+}
+
 /** Returns the weekday of `date`, with 0 for Sunday. */
 export function getWeekday(date: LocalDate): number {
   return toLocalNoon(date).getDay();

@@ -99,7 +99,7 @@ describe('automatic import', () => {
   });
 });
 
-describe('an imported day that she deleted', () => {
+describe('an imported day that the user deleted', () => {
   const date = '2027-01-08';
 
   async function deleteImportedDay() {
@@ -121,7 +121,7 @@ describe('an imported day that she deleted', () => {
     expect(listDaySamples()).toEqual([]);
   });
 
-  it('is updated automatically once she has imported it again', async () => {
+  it('is updated automatically once the user has imported it again', async () => {
     const { store, openApp, listDaySamples } = await deleteImportedDay();
     await store.dispatch(
       importHealthSignals({ types: ['steps'], range: { fromDate: date, toDate: date } })
