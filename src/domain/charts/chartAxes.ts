@@ -4,7 +4,7 @@ import { formatDecimal, formatInteger } from '@/utils/text';
 import type { DateFormatter } from '../time/dateFormatter';
 import {
   addLocalMonths,
-  countDaysBetween,
+  countRangeDays,
   getMonthKey,
   listDates,
   type DateRange,
@@ -68,7 +68,7 @@ export function listDateTicks(
   range: DateRange,
   formatter: DateFormatter
 ): { date: LocalDate; label: string }[] {
-  const dayCount = countDaysBetween(range.fromDate, range.toDate) + 1;
+  const dayCount = countRangeDays(range);
   if (dayCount <= MAX_DAYS_WITH_DAY_TICKS) {
     return sampleTickDates(listDates(range.fromDate, range.toDate)).map(date => ({
       date,

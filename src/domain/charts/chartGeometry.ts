@@ -2,7 +2,12 @@ import type { Extent } from '@/utils/statistics';
 import { formatDecimal } from '@/utils/text';
 
 import type { DateFormatter } from '../time/dateFormatter';
-import { countDaysBetween, type DateRange, type LocalDate } from '../time/localDate';
+import {
+  countDaysBetween,
+  countRangeDays,
+  type DateRange,
+  type LocalDate,
+} from '../time/localDate';
 
 import { buildValueAxis, listDateTicks } from './chartAxes';
 import { getMarkerLetter, spreadLabelPositions } from './chartMarkers';
@@ -70,7 +75,7 @@ function groupConsecutiveDates(dates: readonly LocalDate[]): DateRange[] {
 
 /** Gives each day of `range` an equal share of the width of `plot`. */
 function createDateScale(range: DateRange, plot: PlotArea) {
-  const dayWidth = (plot.right - plot.left) / (countDaysBetween(range.fromDate, range.toDate) + 1);
+  const dayWidth = (plot.right - plot.left) / countRangeDays(range);
   const getX = (date: LocalDate) =>
     plot.left + (countDaysBetween(range.fromDate, date) + 0.5) * dayWidth;
   return { dayWidth, getX };

@@ -4,7 +4,7 @@ import { buildChartGeometry, type ChartGeometry } from '../charts/chartGeometry'
 import { toDailyPoints } from '../charts/chartPoints';
 import type { ChartSeries, SummaryChart } from '../summary/summary';
 import type { DateFormatter } from '../time/dateFormatter';
-import { countDaysBetween, type DateRange } from '../time/localDate';
+import { countRangeDays, type DateRange } from '../time/localDate';
 
 import { markup, type Markup } from './markup';
 
@@ -38,7 +38,7 @@ function renderSeries(
     { points: toDailyPoints(values), range, plot, valueExtent },
     formatter
   );
-  const dayWidth = (PLOT_RIGHT - PLOT_LEFT) / (countDaysBetween(range.fromDate, range.toDate) + 1);
+  const dayWidth = (PLOT_RIGHT - PLOT_LEFT) / countRangeDays(range);
   const barWidth = dayWidth * BAR_WIDTH_RATIO;
   const bars = points.map(
     ({ x, y }) =>

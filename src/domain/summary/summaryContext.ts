@@ -6,7 +6,7 @@ import { listLifeStages, type LifeStage } from '../lifeStages/lifeStages';
 import type { Medication } from '../medications/medication';
 import { checkInsAdapter, doseLogsAdapter, type RecordCollections } from '../records/records';
 import type { DateFormatter } from '../time/dateFormatter';
-import { countDaysBetween, MINIMUM_DATE, type DateRange } from '../time/localDate';
+import { countRangeDays, MINIMUM_DATE, type DateRange } from '../time/localDate';
 import { listNamedChanges, type NamedChange } from '../trends/namedChanges';
 import { listSymptomHistories, type SymptomHistory } from '../trends/symptomHistories';
 
@@ -88,7 +88,7 @@ export function createSummaryContext(
       clinicianType: redactText(appointment.clinicianType),
     },
     range,
-    dayCount: countDaysBetween(range.fromDate, range.toDate) + 1,
+    dayCount: countRangeDays(range),
     lifeStages: listLifeStages(sources.events),
     medications,
     lifetimeChanges,

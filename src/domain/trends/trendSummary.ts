@@ -8,7 +8,7 @@ import {
   type ChartPoint,
 } from '../charts/chartPoints';
 import type { DateFormatter } from '../time/dateFormatter';
-import { countDaysBetween, type DateRange } from '../time/localDate';
+import { countRangeDays, type DateRange } from '../time/localDate';
 
 import type { TrendScale, TrendSeries } from './trendSeries';
 
@@ -25,7 +25,7 @@ interface TrendSummary {
 /** The mean is that of the logged days in `range`, never a mean of weekly means. */
 export function summarizeTrend({ values, scale }: TrendSeries, range: DateRange): TrendSummary {
   const rangeValues = filterValuesInRange(values, range);
-  const rangeDayCount = countDaysBetween(range.fromDate, range.toDate) + 1;
+  const rangeDayCount = countRangeDays(range);
   const isWeekly = rangeDayCount > MAX_DAYS_WITH_DAILY_POINTS;
   const mean = calculateDailyMean(rangeValues);
   return {
