@@ -93,11 +93,17 @@ describe('the app lock', () => {
     ).toBeTruthy();
   });
 
-  it('does not prompt after the app was only inactive', async () => {
+  it('hides the screens while the app is inactive', async () => {
     const app = await renderProtectedApp();
 
     await runAndSettle(() => app.services.appLifecycle.setStatus('inactive'));
+
     expect(screen.queryByText('How is your mood today?')).toBeNull();
+  });
+
+  it('does not prompt after the app was only inactive', async () => {
+    const app = await renderProtectedApp();
+    await runAndSettle(() => app.services.appLifecycle.setStatus('inactive'));
     await runAndSettle(() => app.services.appLifecycle.setStatus('active'));
 
     expect(screen.getByText('How is your mood today?')).toBeOnTheScreen();

@@ -14,6 +14,14 @@ async function renderExportedApp(updatedAt: string) {
   return app;
 }
 
+/** Dismisses the prompt on 7 February 2027. */
+async function dismissPrompt() {
+  const app = await renderExportedApp('2027-01-20T00:00:00.000Z');
+  await app.reopenApp('2027-02-07T09:00');
+  await pressButton(`Dismiss: ${PROMPT_TITLE}`);
+  return app;
+}
+
 describe('BackupPrompt', () => {
   it('does not offer "Restore a backup" once there are records', async () => {
     await renderApp({ records: { checkIns: [buildCheckIn()] } });
@@ -45,15 +53,20 @@ describe('BackupPrompt', () => {
     }
   );
 
-  it('stays dismissed for another 30 days, also after a restart', async () => {
-    const app = await renderExportedApp('2027-01-20T00:00:00.000Z');
-    await app.reopenApp('2027-02-07T09:00');
+  it('stays dismissed after a restart', async () => {
+    const app = await dismissPrompt();
 
-    await pressButton(`Dismiss: ${PROMPT_TITLE}`);
     await app.restartApp();
+
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+
+  it('appears again 30 days after it is dismissed', async () => {
+    const app = await dismissPrompt();
+    await app.restartApp();
 
     await app.reopenApp('2027-03-09T09:00');
+
     expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
   });
 });

@@ -106,7 +106,7 @@ describe('the first launch in a new time zone', () => {
     expect(screen.getByText('Last taken yesterday at 19:00, 12 hours ago')).toBeOnTheScreen();
   });
 
-  it('is the last to show a notice that the user dismisses', async () => {
+  it('keeps a dismissed notice hidden after a restart', async () => {
     const app = await restartInSydney();
 
     await pressButton('Got it');

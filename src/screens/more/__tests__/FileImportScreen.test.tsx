@@ -26,6 +26,14 @@ async function startBlockedRead({ services }: RenderedApp) {
   };
 }
 
+async function importWhileWritesFail(): Promise<RenderedApp> {
+  const app = await openImportScreen();
+  await chooseImportFile(app, 'drip.csv');
+  app.services.storage.isWriteFailing = true;
+  await pressButton('Import 5 days');
+  return app;
+}
+
 describe('FileImportScreen', () => {
   it('stays on the instructions when the user closes the picker', async () => {
     await openImportScreen();
@@ -70,12 +78,14 @@ describe('FileImportScreen', () => {
     expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
   });
 
-  it('allows a retry after a failed save', async () => {
-    const app = await openImportScreen();
-    await chooseImportFile(app, 'drip.csv');
-    app.services.storage.isWriteFailing = true;
-    await pressButton('Import 5 days');
+  it('reports a failed save', async () => {
+    await importWhileWritesFail();
+
     expect(screen.getByText('The import could not be saved')).toBeOnTheScreen();
+  });
+
+  it('allows a retry after a failed save', async () => {
+    const app = await importWhileWritesFail();
 
     app.services.storage.isWriteFailing = false;
     await pressButton('Import 5 days');

@@ -91,10 +91,17 @@ describe('scheduled doses on Today', () => {
     expect(screen.getByRole('button', { name: 'Taken: Levothyroxine at 23:30' })).toBeOnTheScreen();
   });
 
+  it('shows an unanswered 08:00 dose as missed at 22:00', async () => {
+    const app = await renderApp({ records });
+
+    await app.reopenApp('2027-01-08T22:00');
+
+    expect(screen.getByText('100 µg · missed')).toBeOnTheScreen();
+  });
+
   it('accepts Taken for a dose that was marked missed', async () => {
     const app = await renderApp({ records });
     await app.reopenApp('2027-01-08T22:00');
-    expect(screen.getByText('100 µg · missed')).toBeOnTheScreen();
 
     await pressButton('Taken: Levothyroxine at 08:00');
 
