@@ -1,4 +1,3 @@
-import type { DateRange } from '@/domain/time/localDate';
 import AppointmentDetailScreen from '@/screens/appointments/AppointmentDetailScreen';
 import AppointmentEditScreen from '@/screens/appointments/AppointmentEditScreen';
 import AppointmentOutcomeScreen from '@/screens/appointments/AppointmentOutcomeScreen';
@@ -8,17 +7,6 @@ import ShareReportScreen from '@/screens/appointments/ShareReportScreen';
 import SummaryScreen from '@/screens/appointments/SummaryScreen';
 
 import { Stack } from '../Stack';
-
-export interface AppointmentParamList {
-  AppointmentDetail: { appointmentId: string };
-  /** Without `appointmentId` it creates an appointment, which starts with `bringUpEventId`. */
-  AppointmentEdit: { appointmentId?: string; bringUpEventId?: string } | undefined;
-  AppointmentQuestions: { appointmentId: string };
-  AppointmentOutcome: { appointmentId: string };
-  BringUpPicker: { appointmentId: string };
-  Summary: { appointmentId?: string } | undefined;
-  ShareReport: { appointmentId?: string; range: DateRange };
-}
 
 export const appointmentRoutes = (
   <Stack.Group>

@@ -5,13 +5,6 @@ import RestoreScreen from '@/screens/more/RestoreScreen';
 
 import { Stack } from '../Stack';
 
-export interface BackupParamList {
-  Backup: undefined;
-  CsvExport: undefined;
-  DeleteAllData: undefined;
-  Restore: undefined;
-}
-
 export const backupRoutes = (
   <Stack.Group>
     <Stack.Screen name="Backup" component={BackupScreen} />

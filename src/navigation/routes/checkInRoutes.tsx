@@ -1,13 +1,7 @@
-import type { LocalDate } from '@/domain/time/localDate';
 import DailyCheckInScreen from '@/screens/today/DailyCheckInScreen';
 import ProductCheckInScreen from '@/screens/today/ProductCheckInScreen';
 
 import { Stack } from '../Stack';
-
-export interface CheckInParamList {
-  DailyCheckIn: { date: LocalDate };
-  ProductCheckIn: { checkInId?: string; medicationId?: string } | undefined;
-}
 
 export const checkInRoutes = (
   <Stack.Group>

@@ -1,4 +1,3 @@
-import type { LocalDate } from '@/domain/time/localDate';
 import TrendsScreen from '@/screens/more/TrendsScreen';
 import BleedingHistoryScreen from '@/screens/timeline/BleedingHistoryScreen';
 import CalendarDayScreen from '@/screens/timeline/CalendarDayScreen';
@@ -7,16 +6,6 @@ import MeasurementHistoryScreen from '@/screens/timeline/MeasurementHistoryScree
 import MeasurementsScreen from '@/screens/timeline/MeasurementsScreen';
 
 import { Stack } from '../Stack';
-
-export interface HistoryParamList {
-  CalendarDay: { date: LocalDate };
-  BleedingHistory: undefined;
-  Trends: undefined;
-  Measurements: undefined;
-  MeasurementHistory: { seriesKey: string };
-  /** `sampleId` edits a measurement. A new one takes `date`, and the name and unit of `templateSampleId`. */
-  MeasurementEdit: { sampleId?: string; templateSampleId?: string; date?: LocalDate } | undefined;
-}
 
 export const historyRoutes = (
   <Stack.Group>

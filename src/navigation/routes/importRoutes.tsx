@@ -3,11 +3,6 @@ import HealthImportScreen from '@/screens/more/HealthImportScreen';
 
 import { Stack } from '../Stack';
 
-export interface ImportParamList {
-  HealthImport: undefined;
-  FileImport: undefined;
-}
-
 export const importRoutes = (
   <Stack.Group>
     <Stack.Screen name="HealthImport" component={HealthImportScreen} />

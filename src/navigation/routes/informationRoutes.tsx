@@ -5,13 +5,6 @@ import UrgentHelpScreen from '@/screens/more/UrgentHelpScreen';
 
 import { Stack } from '../Stack';
 
-export interface InformationParamList {
-  About: undefined;
-  Disclaimer: undefined;
-  Privacy: undefined;
-  UrgentHelp: undefined;
-}
-
 export const informationRoutes = (
   <Stack.Group>
     <Stack.Screen name="About" component={AboutScreen} />

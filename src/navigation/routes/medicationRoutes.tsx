@@ -1,5 +1,3 @@
-import type { RegimenTarget } from '@/domain/medications/forms/regimenForm';
-import type { LocalDate } from '@/domain/time/localDate';
 import DoseAddScreen from '@/screens/medications/DoseAddScreen';
 import DoseEditScreen from '@/screens/medications/DoseEditScreen';
 import DoseHistoryScreen from '@/screens/medications/DoseHistoryScreen';
@@ -11,19 +9,6 @@ import RegimenEditScreen from '@/screens/medications/RegimenEditScreen';
 import SupplyEditScreen from '@/screens/medications/SupplyEditScreen';
 
 import { Stack } from '../Stack';
-
-export interface MedicationParamList {
-  MedicationDetail: { medicationId: string };
-  MedicationEdit: { medicationId: string } | undefined;
-  MedicationStop: { medicationId: string };
-  MedicationCheckIns: { medicationId: string };
-  /** `startDate` identifies the regimen to correct, and defaults to that of the last one. */
-  RegimenEdit: { medicationId: string; mode: RegimenTarget['mode']; startDate?: LocalDate };
-  SupplyEdit: { medicationId: string };
-  DoseHistory: { medicationId: string };
-  DoseAdd: { medicationId: string; date?: LocalDate };
-  DoseEdit: { doseLogId: string };
-}
 
 export const medicationRoutes = (
   <Stack.Group>

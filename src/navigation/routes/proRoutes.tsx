@@ -1,4 +1,3 @@
-import type { ExperimentTemplate } from '@/domain/experiments/experimentTemplates';
 import ExperimentDetailScreen from '@/screens/more/ExperimentDetailScreen';
 import ExperimentSetupScreen from '@/screens/more/ExperimentSetupScreen';
 import ExperimentsScreen from '@/screens/more/ExperimentsScreen';
@@ -7,15 +6,6 @@ import SubscriptionScreen from '@/screens/more/SubscriptionScreen';
 import TermsScreen from '@/screens/more/TermsScreen';
 
 import { Stack } from '../Stack';
-
-export interface ProParamList {
-  Paywall: undefined;
-  Subscription: undefined;
-  Terms: undefined;
-  Experiments: undefined;
-  ExperimentSetup: { template: ExperimentTemplate };
-  ExperimentDetail: { experimentId: string };
-}
 
 export const proRoutes = (
   <Stack.Group>

@@ -2,10 +2,6 @@ import ReminderSettingsScreen from '@/screens/more/ReminderSettingsScreen';
 
 import { Stack } from '../Stack';
 
-export interface ReminderParamList {
-  ReminderSettings: undefined;
-}
-
 export const reminderRoutes = (
   <Stack.Group>
     <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
