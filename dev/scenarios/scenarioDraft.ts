@@ -1,4 +1,4 @@
-import type { ChangeContext } from '@/domain/records/recordChanges';
+import type { ChangeContext } from '@/domain/records/changeContext';
 import { createEmptyRecords } from '@/domain/records/records';
 import {
   addLocalDays,

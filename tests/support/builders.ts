@@ -4,7 +4,7 @@ import type { DoseLog } from '@/domain/doses/doseLog';
 import type { Experiment } from '@/domain/experiments/experiment';
 import { createDefaultRegimen } from '@/domain/medications/dosing';
 import type { Medication, Regimen } from '@/domain/medications/medication';
-import type { ChangeContext } from '@/domain/records/recordChanges';
+import type { ChangeContext } from '@/domain/records/changeContext';
 import {
   createEmptyRecords,
   toRecordCollections,

@@ -1,11 +1,8 @@
 import { createMonthlyQuery } from '../records/monthlyQuery';
 import type { RecordCollections } from '../records/records';
+import type { EntrySources } from '../timeline/entrySources';
 import { sortNewestFirst } from '../timeline/eventOrder';
-import {
-  resolveTimelineEntry,
-  type EntrySources,
-  type TimelineEntry,
-} from '../timeline/timelineEntry';
+import { resolveTimelineEntry, type TimelineEntry } from '../timeline/timelineEntry';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 import { createMonthReader, EMPTY_FILTER } from '../timeline/timelineFilter';
 

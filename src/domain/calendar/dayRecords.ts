@@ -5,12 +5,9 @@ import type { DoseLog } from '../doses/doseLog';
 import type { Medication } from '../medications/medication';
 import { doseLogsAdapter, eventsAdapter, type RecordCollections } from '../records/records';
 import type { LocalDate } from '../time/localDate';
+import type { EntrySources } from '../timeline/entrySources';
 import { compareEvents } from '../timeline/eventOrder';
-import {
-  resolveTimelineEntry,
-  type EntrySources,
-  type TimelineEntry,
-} from '../timeline/timelineEntry';
+import { resolveTimelineEntry, type TimelineEntry } from '../timeline/timelineEntry';
 
 /** Lists the dose logs of `date` with their medications, ordered by time. */
 export function listDayDoses(

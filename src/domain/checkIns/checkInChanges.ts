@@ -1,10 +1,5 @@
-import {
-  toDelete,
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toDelete, toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 import { checkInsAdapter, type RecordCollections } from '../records/records';
 import type { LocalDate } from '../time/localDate';
 import { planEventDeletion } from '../timeline/eventDeletion';

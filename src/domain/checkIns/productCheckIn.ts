@@ -1,6 +1,7 @@
 import { deduplicateNames } from '@/utils/text';
 
-import { toUpdate, type ChangeContext, type RecordChanges } from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toUpdate, type RecordChanges } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 
 import type { CheckIn } from './checkIn';

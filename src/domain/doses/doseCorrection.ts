@@ -1,11 +1,7 @@
 import type { Medication } from '../medications/medication';
 import { getNearestRegimen } from '../medications/regimens';
-import {
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import { combineDateAndTime, toLocalTime, type Instant, type LocalDate } from '../time/localDate';
 

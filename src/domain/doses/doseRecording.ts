@@ -1,9 +1,5 @@
-import {
-  toInsert,
-  type ChangeContext,
-  type RecordChange,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toInsert, type RecordChange, type RecordChanges } from '../records/recordChanges';
 import { toLocalDate, toLocalTime } from '../time/localDate';
 
 import type { DoseLog, DoseStatus } from './doseLog';

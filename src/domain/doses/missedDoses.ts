@@ -2,13 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 
 import type { Medication } from '../medications/medication';
-import {
-  toDelete,
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toDelete, toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { toLocalDate, type DateRange, type Instant } from '../time/localDate';
 

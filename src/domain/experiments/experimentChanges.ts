@@ -1,9 +1,5 @@
-import {
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import { addLocalDays, toLocalDate, type LocalDate } from '../time/localDate';
 

@@ -3,12 +3,8 @@ import { deduplicateNames, joinParts } from '@/utils/text';
 
 import { EMPTY_ANSWERS, type CheckIn } from '../checkIns/checkIn';
 import { createCheckIn, createCheckInEvent, findDailyCheckIn } from '../checkIns/checkInChanges';
-import {
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChange,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toInsert, toUpdate, type RecordChange } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 

@@ -1,5 +1,6 @@
 import { findDailyCheckIn } from '../checkIns/checkInChanges';
-import type { ChangeContext, RecordChanges } from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import type { RecordChanges } from '../records/recordChanges';
 import type { RecordCollections } from '../records/records';
 import type { DailySample } from '../samples/dailySample';
 import { planSampleImport } from '../samples/sampleImport';

@@ -4,9 +4,10 @@ import { joinParts } from '@/utils/text';
 import type { Medication } from '../medications/medication';
 import { createMonthlyQuery } from '../records/monthlyQuery';
 import { type RecordCollections } from '../records/records';
+import type { EntrySources } from '../timeline/entrySources';
 import { compareEvents } from '../timeline/eventOrder';
 import { listReferringEvents } from '../timeline/eventQueries';
-import { resolveTimelineEntry, type EntrySources } from '../timeline/timelineEntry';
+import { resolveTimelineEntry } from '../timeline/timelineEntry';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 
 import type { StagedDate } from './lifeStages';

@@ -1,10 +1,5 @@
-import {
-  toDelete,
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toDelete, toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 import { samplesAdapter, type RecordCollections } from '../records/records';
 import { MANUAL_SOURCE_PREFIX, type HealthSample } from '../samples/healthSample';
 import type { Instant, LocalDate } from '../time/localDate';

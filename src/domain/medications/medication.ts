@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { baseRecordSchema } from '../records/baseRecord';
-import type { ChangeContext } from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
 import { instantSchema, localDateSchema, localTimeSchema } from '../time/timeSchemas';
 
 /** 0 is Sunday. */

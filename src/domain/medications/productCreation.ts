@@ -1,4 +1,5 @@
-import { toInsert, type ChangeContext, type RecordChanges } from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toInsert, type RecordChanges } from '../records/recordChanges';
 import { toLocalDate } from '../time/localDate';
 
 import { createAsNeededRegimen } from './dosing';

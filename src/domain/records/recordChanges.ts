@@ -10,12 +10,6 @@ export interface RecordChange<Item> {
 /** Everything that one user action changes. It is applied and stored as a whole. */
 export type RecordChanges = { [Name in CollectionName]?: RecordChange<RecordTypes[Name]>[] };
 
-/** The impure inputs of a rule that creates or updates records. */
-export interface ChangeContext {
-  now: Date;
-  createId: () => string;
-}
-
 export function toInsert<Item>(record: Item): RecordChange<Item> {
   return { before: null, after: record };
 }

@@ -1,7 +1,7 @@
+import type { ChangeContext } from '../records/changeContext';
 import {
   toInsert,
   toUpdate,
-  type ChangeContext,
   type RecordChange,
   type RecordChanges,
 } from '../records/recordChanges';

@@ -1,14 +1,9 @@
-import {
-  toDelete,
-  toInsert,
-  toUpdate,
-  type ChangeContext,
-  type RecordChanges,
-} from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
+import { toDelete, toInsert, toUpdate, type RecordChanges } from '../records/recordChanges';
 
+import type { EntrySources } from './entrySources';
 import { planEventDeletion } from './eventDeletion';
 import { listImportedSamples } from './eventSubject';
-import type { EntrySources } from './timelineEntry';
 import {
   createTimelineEvent,
   getEventInstant,

@@ -6,7 +6,7 @@ import { checkInsAdapter, samplesAdapter } from '../records/records';
 import { isManualSample, type HealthSample } from '../samples/healthSample';
 import type { LocalDate } from '../time/localDate';
 
-import type { EntrySources } from './timelineEntry';
+import type { EntrySources } from './entrySources';
 import type { TimelineEvent } from './timelineEvent';
 
 /** The record that an event represents, which is the target of Edit and Delete. */

@@ -3,16 +3,11 @@ import { joinParts } from '@/utils/text';
 import { describeCheckIn } from '../checkIns/checkInText';
 import { formatMeasurement } from '../measurements/measurement';
 import type { Medication } from '../medications/medication';
-import type { RecordCollections } from '../records/records';
 import { describeSample } from '../samples/sampleText';
 
+import type { EntrySources } from './entrySources';
 import { getEventSubject, type EventSubject } from './eventSubject';
 import type { TimelineEvent } from './timelineEvent';
-
-export type EntrySources = Pick<
-  RecordCollections,
-  'checkIns' | 'medications' | 'appointments' | 'samples'
->;
 
 /** An event with its display text, taken from the record that the event refers to. */
 export interface TimelineEntry {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { baseRecordSchema, idSchema } from '../records/baseRecord';
-import type { ChangeContext } from '../records/recordChanges';
+import type { ChangeContext } from '../records/changeContext';
 import { DATE_PRECISIONS } from '../time/dateFormatter';
 import { toLocalDate, toLocalNoon, type Instant, type LocalDate } from '../time/localDate';
 import { instantSchema, localDateSchema } from '../time/timeSchemas';

@@ -2,8 +2,9 @@ import { normalizeText } from '@/utils/text';
 
 import { memoizeByMonth } from '../records/monthlyQuery';
 
+import type { EntrySources } from './entrySources';
 import { sortNewestFirst } from './eventOrder';
-import { resolveTimelineEntry, type EntrySources, type TimelineEntry } from './timelineEntry';
+import { resolveTimelineEntry, type TimelineEntry } from './timelineEntry';
 import type { TimelineEvent, TimelineEventKind } from './timelineEvent';
 import { createMonthSearch } from './timelineSearch';
 

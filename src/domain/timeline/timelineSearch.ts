@@ -5,8 +5,8 @@ import { FLOW_DESCRIPTIONS } from '../checkIns/checkInText';
 import { getMonthRecords } from '../records/monthlyCollection';
 import { getMonthKey } from '../time/localDate';
 
+import type { EntrySources } from './entrySources';
 import { formatTags } from './tags';
-import type { EntrySources } from './timelineEntry';
 import type { TimelineEvent } from './timelineEvent';
 
 interface SearchDocument {

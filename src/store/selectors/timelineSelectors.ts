@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { eventsAdapter } from '@/domain/records/records';
+import type { EntrySources } from '@/domain/timeline/entrySources';
 import { listTags } from '@/domain/timeline/tags';
-import type { EntrySources } from '@/domain/timeline/timelineEntry';
 
 import type { RootState } from '../rootReducer';
 

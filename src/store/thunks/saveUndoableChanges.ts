@@ -1,4 +1,5 @@
-import type { ChangeContext, RecordChanges } from '@/domain/records/recordChanges';
+import type { ChangeContext } from '@/domain/records/changeContext';
+import type { RecordChanges } from '@/domain/records/recordChanges';
 
 import type { RootState } from '../rootReducer';
 

@@ -1,0 +1,6 @@
+import type { RecordCollections } from '../records/records';
+
+export type EntrySources = Pick<
+  RecordCollections,
+  'checkIns' | 'medications' | 'appointments' | 'samples'
+>;
