@@ -1,18 +1,22 @@
+import type { CheckIn } from '@/domain/checkIns/checkIn';
 import type { DoseLog } from '@/domain/doses/doseLog';
 import type { HealthSample } from '@/domain/samples/healthSample';
 import type { TimelineEvent } from '@/domain/timeline/timelineEvent';
 
-import { decodeDoseLogs, encodeDoseLogs, type DoseLogTable } from './doseLogRows';
-import { decodeEvents, encodeEvents, type EventRow } from './eventRows';
 import { parsePartitionName } from './partitions';
-import { decodeSamples, encodeSamples, type SampleRow } from './sampleRows';
+import { decodeCheckIns, encodeCheckIns, type CheckInRow } from './rows/checkInRows';
+import { decodeDoseLogs, encodeDoseLogs, type DoseLogTable } from './rows/doseLogRows';
+import { decodeEvents, encodeEvents, type EventRow } from './rows/eventRows';
+import { decodeSamples, encodeSamples, type SampleRow } from './rows/sampleRows';
 import { StorageError } from './StorageError';
 
-// Dose logs, events and samples are nine tenths of all records, so they are stored as rows without
-// field names. Rows are decoded before migrations run: a later version may only append columns.
+// Monthly slices are stored as rows without field names, which halves their size and load time.
+// Rows are decoded before migrations run, so a later version may only append columns. The decoders
+// index each row because array destructuring is slow on Hermes.
 
 export function encodePartition(partitionName: string, value: unknown): unknown {
   const [sliceName] = parsePartitionName(partitionName);
+  if (sliceName === 'checkIns') return encodeCheckIns(value as CheckIn[]);
   if (sliceName === 'doseLogs') return encodeDoseLogs(value as DoseLog[]);
   if (sliceName === 'events') return encodeEvents(value as TimelineEvent[]);
   if (sliceName === 'samples') return encodeSamples(value as HealthSample[]);
@@ -22,6 +26,7 @@ export function encodePartition(partitionName: string, value: unknown): unknown 
 export function decodePartition(partitionName: string, storedValue: unknown): unknown {
   const [sliceName] = parsePartitionName(partitionName);
   try {
+    if (sliceName === 'checkIns') return decodeCheckIns(storedValue as CheckInRow[]);
     if (sliceName === 'doseLogs') return decodeDoseLogs(storedValue as DoseLogTable);
     if (sliceName === 'events') return decodeEvents(storedValue as EventRow[]);
     if (sliceName === 'samples') return decodeSamples(storedValue as SampleRow[]);

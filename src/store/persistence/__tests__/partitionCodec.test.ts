@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 
-import { buildDoseLog, buildEvent, buildSample } from '@tests/support/builders';
+import { buildHrtScenario } from '@dev/scenarios/hrt';
+import { buildCheckIn, buildDoseLog, buildEvent, buildSample } from '@tests/support/builders';
 
+import { MONTHLY_SLICE_NAMES } from '../../persistedState';
 import { decodePartition, encodePartition } from '../partitionCodec';
 import { StorageError } from '../StorageError';
 
 const instantArbitrary = fc.constantFrom('2027-01-08T08:00:00.000Z', '2027-01-08T09:30:00.000Z');
+
+const checkInArbitrary = fc
+  .record({ createdAt: instantArbitrary, updatedAt: instantArbitrary })
+  .map(buildCheckIn);
 
 const doseLogArbitrary = fc
   .record({
@@ -32,6 +38,7 @@ const sampleArbitrary = fc
 
 describe('the partition codec', () => {
   it.each<[string, fc.Arbitrary<unknown>]>([
+    ['checkIns/2027-01', checkInArbitrary],
     ['doseLogs/2027-01', doseLogArbitrary],
     ['events/2027-01', eventArbitrary],
     ['samples/2027-01', sampleArbitrary],
@@ -42,6 +49,15 @@ describe('the partition codec', () => {
 
         expect(decodePartition(partitionName, JSON.parse(json))).toEqual(records);
       })
+    );
+  });
+
+  it.each(MONTHLY_SLICE_NAMES)('keeps every field of the %s in a scenario', sliceName => {
+    const records = buildHrtScenario(new Date('2027-01-08T09:00'))[sliceName];
+    const partitionName = `${sliceName}/2027-01`;
+
+    expect(decodePartition(partitionName, encodePartition(partitionName, records))).toEqual(
+      records
     );
   });
 

@@ -35,17 +35,17 @@ export function encodeSamples(samples: readonly HealthSample[]): SampleRow[] {
 
 export function decodeSamples(rows: readonly SampleRow[]): HealthSample[] {
   let previous = { start: '', end: '', updatedAt: '' };
-  return rows.map(([id, sourceId, type, value, unit, localDate, start, end, updatedAt]) => {
+  return rows.map(row => {
     const sample = {
-      id,
-      updatedAt: updatedAt ?? previous.updatedAt,
-      sourceId,
-      type,
-      value,
-      unit,
-      start: start ?? previous.start,
-      end: end ?? previous.end,
-      localDate,
+      id: row[0],
+      sourceId: row[1],
+      type: row[2],
+      value: row[3],
+      unit: row[4],
+      localDate: row[5],
+      start: row[6] ?? previous.start,
+      end: row[7] ?? previous.end,
+      updatedAt: row[8] ?? previous.updatedAt,
     };
     previous = sample;
     return sample;

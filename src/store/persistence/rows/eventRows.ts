@@ -38,35 +38,19 @@ export function encodeEvents(events: readonly TimelineEvent[]): EventRow[] {
 }
 
 export function decodeEvents(rows: readonly EventRow[]): TimelineEvent[] {
-  return rows.map(
-    ([
-      id,
-      date,
-      localDate,
-      datePrecision,
-      kind,
-      title,
-      body,
-      lifeStage,
-      startsLifeStage,
-      tags,
-      refId,
-      flagged,
-      updatedAt,
-    ]) => ({
-      id,
-      updatedAt: updatedAt ?? date,
-      date,
-      localDate,
-      datePrecision,
-      kind,
-      title,
-      body,
-      lifeStage,
-      startsLifeStage,
-      tags,
-      refId,
-      flagged,
-    })
-  );
+  return rows.map(row => ({
+    id: row[0],
+    date: row[1],
+    localDate: row[2],
+    datePrecision: row[3],
+    kind: row[4],
+    title: row[5],
+    body: row[6],
+    lifeStage: row[7],
+    startsLifeStage: row[8],
+    tags: row[9],
+    refId: row[10],
+    flagged: row[11],
+    updatedAt: row[12] ?? row[1],
+  }));
 }

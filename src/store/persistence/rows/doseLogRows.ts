@@ -40,22 +40,20 @@ export function encodeDoseLogs(doseLogs: readonly DoseLog[]): DoseLogTable {
 }
 
 export function decodeDoseLogs({ medicationIds, rows }: DoseLogTable): DoseLog[] {
-  return rows.map(
-    ([id, medicationIndex, date, time, scheduledAt, actionAt, status, amount, updatedAt]) => {
-      const medicationId = medicationIds[medicationIndex];
-      if (medicationId === undefined)
-        throw new RangeError(`medicationIndex ${medicationIndex} is outside medicationIds`);
-      return {
-        id,
-        updatedAt: updatedAt ?? actionAt,
-        medicationId,
-        date,
-        time,
-        scheduledAt,
-        actionAt,
-        status,
-        amount,
-      };
-    }
-  );
+  return rows.map(row => {
+    const medicationId = medicationIds[row[1]];
+    if (medicationId === undefined)
+      throw new RangeError(`medicationIndex ${row[1]} is outside medicationIds`);
+    return {
+      id: row[0],
+      medicationId,
+      date: row[2],
+      time: row[3],
+      scheduledAt: row[4],
+      actionAt: row[5],
+      status: row[6],
+      amount: row[7],
+      updatedAt: row[8] ?? row[5],
+    };
+  });
 }
