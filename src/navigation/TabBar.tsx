@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import type React from 'react';
+import React from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/common';
@@ -9,11 +9,15 @@ import { COLORS, MIN_TOUCH_SIZE, SPACING, TEXT_COLORS } from '@/theme';
 
 import { TABS } from './tabs';
 
+interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  bottomInset: number;
+}
+
 /** iOS has no trait for a tab: VoiceOver infers tabs from a parent with the tab bar trait. */
 const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** Tabs are as wide as their labels need, so that all five fit whole at 320 px. */
-export const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
+const TabBar: React.FC<TabBarProps> = ({ state, navigation, bottomInset }) => {
   const isKeyboardVisible = useIsKeyboardVisible();
   const activeRoute = state.routes[state.index];
   const screenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
@@ -21,7 +25,7 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets 
 
   if (isPushedScreen || isKeyboardVisible) return null;
   return (
-    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: bottomInset }]}>
       {TABS.map(({ name, icon, activeIcon }, index) => {
         const isActive = index === state.index;
         const tone = isActive ? 'accent' : 'secondary';
@@ -46,6 +50,8 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets 
     </View>
   );
 };
+
+export default React.memo(TabBar);
 
 const styles = StyleSheet.create({
   bar: {

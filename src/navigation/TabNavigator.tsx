@@ -3,7 +3,7 @@ import type React from 'react';
 
 import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
 
-import { TabBar } from './TabBar';
+import TabBar from './TabBar';
 import { TABS } from './tabs';
 import TabStack from './TabStack';
 import type { TabParamList } from './types';
@@ -13,7 +13,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TabNavigator: React.FC = () => {
   useNotificationNavigation();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation, insets }) => (
+        <TabBar state={state} navigation={navigation} bottomInset={insets.bottom} />
+      )}
+    >
       {TABS.map(({ name, screen }) => (
         <Tab.Screen key={name} name={`${name}Tab`}>
           {() => <TabStack rootName={name} rootScreen={screen} />}
