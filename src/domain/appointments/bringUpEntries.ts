@@ -1,3 +1,5 @@
+import { memoizeByReference } from '@/utils/memoizeByReference';
+
 import { createMonthlyQuery } from '../records/monthlyQuery';
 import type { RecordCollections } from '../records/records';
 import type { EntrySources } from '../timeline/entrySources';
@@ -6,20 +8,13 @@ import { resolveTimelineEntry, type TimelineEntry } from '../timeline/timelineEn
 import type { TimelineEvent } from '../timeline/timelineEvent';
 import { createMonthReader, EMPTY_FILTER } from '../timeline/timelineFilter';
 
-type EventQuery = (events: RecordCollections['events']) => TimelineEvent[];
-
 /** An id does not encode its month, so each `eventIds` array gets one cached monthly query. */
-const queriesByEventIds = new WeakMap<readonly string[], EventQuery>();
-
-function getEventQuery(eventIds: readonly string[]): EventQuery {
-  let query = queriesByEventIds.get(eventIds);
-  if (!query) {
-    const idSet = new Set(eventIds);
-    query = createMonthlyQuery(events => events.filter(({ id }) => idSet.has(id)));
-    queriesByEventIds.set(eventIds, query);
-  }
-  return query;
-}
+const getEventQuery = memoizeByReference((eventIds: readonly string[]) => {
+  const idSet = new Set(eventIds);
+  return createMonthlyQuery((events: readonly TimelineEvent[]) =>
+    events.filter(({ id }) => idSet.has(id))
+  );
+});
 
 /** Lists the events of `eventIds`, newest first. An id without an event is skipped. */
 export function listBringUpEvents(

@@ -1,5 +1,6 @@
+import { memoizeByReference } from '@/utils/memoizeByReference';
+
 import type { BaseRecord } from '../records/baseRecord';
-import { memoizeByMonth } from '../records/monthlyQuery';
 import type { RecordCollections } from '../records/records';
 import { countDaysBetween, toLocalDate, type Instant, type LocalDate } from '../time/localDate';
 
@@ -19,7 +20,7 @@ export function hasPromptIntervalPassed(
   );
 }
 
-const getLatestUpdate = memoizeByMonth((records: readonly BaseRecord[]) => ({
+const getLatestUpdate = memoizeByReference((records: readonly BaseRecord[]) => ({
   updatedAt: records.reduce(
     (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     ''

@@ -1,8 +1,8 @@
 import { compareStrings } from '@/utils/collections';
+import { memoizeByReference } from '@/utils/memoizeByReference';
 
 import type { CheckIn, Flow } from '../checkIns/checkIn';
 import { getMonthRecords, listMonthKeys } from '../records/monthlyCollection';
-import { memoizeByMonth } from '../records/monthlyQuery';
 import { checkInsAdapter, samplesAdapter, type RecordCollections } from '../records/records';
 import { getSampleFlow, type HealthSample } from '../samples/healthSample';
 import type { DateRange, LocalDate } from '../time/localDate';
@@ -62,8 +62,8 @@ export function listBleedingDates(sources: FlowSources, range: DateRange): Local
 }
 
 /** Cached until either the check-ins or the samples of the month change. */
-const getMonthFlowDays = memoizeByMonth((checkIns: readonly CheckIn[]) =>
-  memoizeByMonth((samples: readonly HealthSample[]) => mergeFlowDays(checkIns, samples))
+const getMonthFlowDays = memoizeByReference((checkIns: readonly CheckIn[]) =>
+  memoizeByReference((samples: readonly HealthSample[]) => mergeFlowDays(checkIns, samples))
 );
 
 /** Lists every day of bleeding or spotting, oldest first. */

@@ -1,11 +1,12 @@
+import { memoizeByReference } from '@/utils/memoizeByReference';
+
 import { getMonthRecords, listMonthKeys } from '../records/monthlyCollection';
-import { memoizeByMonth } from '../records/monthlyQuery';
 import type { RecordCollections } from '../records/records';
 import type { Instant } from '../time/localDate';
 
 import type { DoseLog } from './doseLog';
 
-const indexLastTakenInMonth = memoizeByMonth((doseLogs: readonly DoseLog[]) => {
+const indexLastTakenInMonth = memoizeByReference((doseLogs: readonly DoseLog[]) => {
   const instantsByMedicationId = new Map<string, Instant>();
   for (const { medicationId, status, actionAt } of doseLogs) {
     if (status === 'taken' && actionAt > (instantsByMedicationId.get(medicationId) ?? '')) {

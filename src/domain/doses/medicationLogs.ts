@@ -1,7 +1,7 @@
 import { compareStrings, groupBy } from '@/utils/collections';
+import { memoizeByReference } from '@/utils/memoizeByReference';
 
 import { getMonthRecords, listMonthKeys } from '../records/monthlyCollection';
-import { memoizeByMonth } from '../records/monthlyQuery';
 import { doseLogsAdapter, type RecordCollections } from '../records/records';
 import { getMonthKey, listDates, type DateRange, type LocalDate } from '../time/localDate';
 
@@ -21,7 +21,7 @@ export function listMedicationLogs(
     .filter(log => log.medicationId === medicationId);
 }
 
-const getMedicationIds = memoizeByMonth(
+const getMedicationIds = memoizeByReference(
   (monthLogs: readonly DoseLog[]) => new Set(monthLogs.map(log => log.medicationId))
 );
 

@@ -1,4 +1,5 @@
 import { compareStrings, groupBy } from '@/utils/collections';
+import { memoizeByReference } from '@/utils/memoizeByReference';
 
 import {
   addLocalMonths,
@@ -21,16 +22,13 @@ export interface MonthlyCollection<Item> {
 
 const EMPTY_MONTH: readonly never[] = [];
 
-const monthKeysByCollection = new WeakMap<object, MonthKey[]>();
+const getSortedMonthKeys = memoizeByReference((collection: MonthlyCollection<unknown>) =>
+  Object.keys(collection.byMonth).sort()
+);
 
 /** Lists the months that hold records, oldest first. */
 export function listMonthKeys(collection: MonthlyCollection<unknown>): MonthKey[] {
-  let monthKeys = monthKeysByCollection.get(collection);
-  if (!monthKeys) {
-    monthKeys = Object.keys(collection.byMonth).sort();
-    monthKeysByCollection.set(collection, monthKeys);
-  }
-  return monthKeys.slice();
+  return getSortedMonthKeys(collection).slice();
 }
 
 export function getMonthRecords<Item>(
@@ -40,8 +38,8 @@ export function getMonthRecords<Item>(
   return collection.byMonth[monthKey] ?? EMPTY_MONTH;
 }
 
-/** Finds by binary search the index after the leading items for which `isLeading` is true. */
-function findPartitionIndex<Item>(
+/** Counts by binary search the leading items for which `isLeading` is true. */
+function countLeadingItems<Item>(
   items: readonly Item[],
   isLeading: (item: Item) => boolean
 ): number {
@@ -135,8 +133,8 @@ export function createMonthlyAdapter<Item extends BaseRecord>(
     listOnDate(collection: Collection, date: LocalDate): Item[] {
       const records = getMonthRecords(collection, getMonthKey(date));
       return records.slice(
-        findPartitionIndex(records, record => getDate(record) < date),
-        findPartitionIndex(records, record => getDate(record) <= date)
+        countLeadingItems(records, record => getDate(record) < date),
+        countLeadingItems(records, record => getDate(record) <= date)
       );
     },
 

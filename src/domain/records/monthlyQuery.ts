@@ -1,19 +1,6 @@
-import { getMonthRecords, listMonthKeys, type MonthlyCollection } from './monthlyCollection';
+import { memoizeByReference } from '@/utils/memoizeByReference';
 
-/** Caches the result for each month's array, which keeps its reference until the month changes. */
-export function memoizeByMonth<Item, Result extends object>(
-  computeResult: (records: readonly Item[]) => Result
-): (records: readonly Item[]) => Result {
-  const resultsByMonth = new WeakMap<readonly Item[], Result>();
-  return records => {
-    let result = resultsByMonth.get(records);
-    if (!result) {
-      result = computeResult(records);
-      resultsByMonth.set(records, result);
-    }
-    return result;
-  };
-}
+import { getMonthRecords, listMonthKeys, type MonthlyCollection } from './monthlyCollection';
 
 /**
  * Creates a query over a whole history that re-reads only the months that changed. It returns
@@ -22,7 +9,7 @@ export function memoizeByMonth<Item, Result extends object>(
 export function createMonthlyQuery<Item, Result>(
   queryMonth: (records: readonly Item[]) => Result[]
 ): (collection: MonthlyCollection<Item>) => Result[] {
-  const getMonthResults = memoizeByMonth(queryMonth);
+  const getMonthResults = memoizeByReference(queryMonth);
   return collection =>
     listMonthKeys(collection).flatMap(monthKey =>
       getMonthResults(getMonthRecords(collection, monthKey))

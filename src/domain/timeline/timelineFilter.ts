@@ -1,6 +1,5 @@
+import { memoizeByReference } from '@/utils/memoizeByReference';
 import { normalizeText } from '@/utils/text';
-
-import { memoizeByMonth } from '../records/monthlyQuery';
 
 import type { EntrySources } from './entrySources';
 import { sortNewestFirst } from './eventOrder';
@@ -41,7 +40,7 @@ export function createMonthReader(filter: TimelineFilter, sources: EntrySources)
     (filter.kinds.length === 0 || filter.kinds.includes(event.kind)) &&
     (tagKeys.size === 0 || event.tags.some(tag => tagKeys.has(normalizeText(tag))));
 
-  return memoizeByMonth(monthEvents =>
+  return memoizeByReference(monthEvents =>
     sortNewestFirst(searchMonth(monthEvents).filter(isMatch)).map(event =>
       resolveTimelineEntry(event, sources)
     )
