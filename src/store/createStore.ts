@@ -8,7 +8,7 @@ import { PERSISTED_SLICE_NAMES } from './persistedState';
 import { loadSnapshot } from './persistence/loadSnapshot';
 import { createStorageEngine } from './persistence/storageEngine';
 import rootReducer, { getInitialState, type RootState } from './rootReducer';
-import { clockTicked, writeSettled } from './slices/sessionSlice';
+import { clockTicked, writeFailureChanged } from './slices/sessionSlice';
 import type { AppDispatch, AppStore, ThunkExtra } from './types';
 
 /**
@@ -18,7 +18,7 @@ import type { AppDispatch, AppStore, ThunkExtra } from './types';
 export async function createStore(services: Services): Promise<AppStore> {
   const snapshot = await loadSnapshot(services.storage, getInitialState());
   const engine = createStorageEngine(services.storage, snapshot, hasFailed => {
-    store.dispatch(writeSettled({ hasFailed }));
+    store.dispatch(writeFailureChanged({ hasFailed }));
   });
 
   const extra: ThunkExtra = {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAILED_WRITE_MESSAGE } from '@/components/app/ScreenNotices';
-import { toastShown, writeSettled } from '@/store/slices/sessionSlice';
+import { toastShown, writeFailureChanged } from '@/store/slices/sessionSlice';
 import { SPACING } from '@/theme';
 import { pressButton, runAndSettle } from '@tests/support/interactions';
 
@@ -66,7 +66,7 @@ describe('safe areas', () => {
     it('applies to the failed-write banner', async () => {
       const { store } = await openScreen(name);
 
-      await runAndSettle(() => store.dispatch(writeSettled({ hasFailed: true })));
+      await runAndSettle(() => store.dispatch(writeFailureChanged({ hasFailed: true })));
 
       const message = screen.getByText(FAILED_WRITE_MESSAGE);
       expect(findAncestorStyle(message, 'marginBottom')).toBe(inset + SPACING.sm);

@@ -10,7 +10,7 @@ import { decodeEvents, encodeEvents, type EventRow } from './rows/eventRows';
 import { decodeSamples, encodeSamples, type SampleRow } from './rows/sampleRows';
 import { StorageError } from './StorageError';
 
-// Monthly slices are stored as rows without field names, which halves their size and load time.
+// Monthly slices are stored as rows without field names, which shortens the cold load.
 // Rows are decoded before migrations run, so a later version may only append columns. The decoders
 // index each row because array destructuring is slow on Hermes.
 

@@ -47,7 +47,7 @@ const sessionSlice = createSlice({
     toastDismissed(state) {
       state.toast = null;
     },
-    writeSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
+    writeFailureChanged(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasFailedWrite = action.payload.hasFailed;
     },
     transactionToggled(state, action: PayloadAction<boolean>) {
@@ -72,7 +72,7 @@ export const {
   clockTicked,
   toastShown,
   toastDismissed,
-  writeSettled,
+  writeFailureChanged,
   transactionToggled,
   unsavedFormOpened,
   unsavedFormClosed,
